@@ -1,0 +1,124 @@
+/**
+ * Whole numbers: big-integer, plus the few operations that it lacks or does slowly.
+ *
+ * big-integer wraps the engine's BigInt, but shifts by repeated division and converts through
+ * strings. This is the only file that reaches for the wrapped value to avoid that.
+ */
+import bigInt, { type BigInteger } from 'big-integer';
+
+export type Integer = BigInteger;
+export type Sign = -1 | 0 | 1;
+
+/**
+ * The longest integer that may be kept. Hermes throws on any BigInt over 65,536 bits; the gap
+ * leaves room for the digits that rounding appends.
+ */
+export const MAX_INTEGER_BITS = 64_000;
+
+type Wrapped = Integer & { value: bigint };
+
+/** `value` is a safe integer or a string of ASCII digits with an optional minus. */
+export const integer = (value: number | string): Integer => bigInt(BigInt(value));
+
+export const INT_0 = integer(0);
+export const INT_1 = integer(1);
+export const INT_2 = integer(2);
+const INT_10 = integer(10);
+
+export function signOf(n: Integer): Sign {
+  const value = (n as Wrapped).value;
+  return value > 0n ? 1 : value < 0n ? -1 : 0;
+}
+
+export const isOne = (n: Integer) => (n as Wrapped).value === 1n;
+
+/** The nearest double. For counts, estimates and seeds; never for a result. */
+export const toDouble = (n: Integer) => Number((n as Wrapped).value);
+
+/** Converting a count costs more than a short shift does. */
+const COUNTS = Array.from({ length: 512 }, (_, count) => BigInt(count));
+
+/** n × 2^by, rounded toward −∞. */
+export function shift(n: Integer, by: number): Integer {
+  return bigInt(by >= 0 ? (n as Wrapped).value << (COUNTS[by] ?? BigInt(by)) : (n as Wrapped).value >> (COUNTS[-by] ?? BigInt(-by)));
+}
+
+const PAST_DOUBLES = 1n << 1023n;
+const SHORT = 1n << 256n;
+const MINUS_SHORT = -SHORT;
+
+/** Whether both are within 256 bits; `positive` is above zero. Quicker than asking their lengths. */
+export function areShort(signed: Integer, positive: Integer): boolean {
+  const value = (signed as Wrapped).value;
+  return value < SHORT && value > MINUS_SHORT && (positive as Wrapped).value < SHORT;
+}
+
+/** The number of bits in |n|; 0 for 0. */
+export function bitLength(n: Integer): number {
+  const value = (n as Wrapped).value;
+  let top = value < 0n ? -value : value;
+  let length = 0;
+  // Halve the search until what is left fits in a double.
+  for (let step = 1 << 16; top >= PAST_DOUBLES; step >>= 1) {
+    const rest = top >> BigInt(step);
+    if (rest > 0n) {
+      top = rest;
+      length += step;
+    }
+  }
+  const double = Number(top);
+  if (double < 0x1_0000_0000) return length + 32 - Math.clz32(double);
+  const dropped = Math.floor(Math.log2(double)) - 16;
+  return length + dropped + 32 - Math.clz32(Number(top >> (COUNTS[dropped] ?? BigInt(dropped))));
+}
+
+/** An estimate of log₂|n|, good to about 15 digits. */
+export function log2(n: Integer): number {
+  const dropped = Math.max(0, bitLength(n) - 60);
+  return Math.log2(Math.abs(toDouble(shift(n, -dropped)))) + dropped;
+}
+
+/** How many times 2 divides n, which is not 0. */
+export function twosIn(n: Integer): number {
+  const value = (n as Wrapped).value;
+  return bitLength(bigInt(value & -value)) - 1;
+}
+
+const smallPowersOfTen: Integer[] = [];
+
+export function powerOfTen(exponent: number): Integer {
+  if (exponent > 100) return INT_10.pow(exponent);
+  return (smallPowersOfTen[exponent] ??= INT_10.pow(exponent));
+}
+
+/**
+ * The greatest common divisor, or 1 if Euclid's algorithm has not found it within `maxSteps`.
+ * The number of steps depends on how long a/b is in lowest terms, not on how long a and b are, so
+ * giving up only leaves fractions that would have stayed long anyway.
+ */
+export function commonFactor(a: Integer, b: Integer, maxSteps: number): Integer {
+  for (let step = 0; signOf(b) !== 0; step++) {
+    if (step === maxSteps) return INT_1;
+    const rest = a.mod(b);
+    a = b;
+    b = rest;
+  }
+  return a.abs();
+}
+
+/** The largest r with r^degree ≤ n, for n ≥ 0. */
+export function floorRoot(n: Integer, degree: number): Integer {
+  if (signOf(n) === 0) return n;
+  const rootBits = Math.ceil(bitLength(n) / degree);
+  const half = rootBits >> 1;
+  // Newton's method falls to the root from any start above it, and stops falling there.
+  let root =
+    rootBits <= 52
+      ? integer(Math.ceil(Math.pow(2, log2(n) / degree) * (1 + 1e-12)))
+      : shift(floorRoot(shift(n, -half * degree), degree).add(INT_1), half);
+  for (;;) {
+    const quotient = n.divide(degree === 2 ? root : root.pow(degree - 1));
+    if (quotient.geq(root)) return root;
+    root = root.multiply(degree - 1).add(quotient).divide(degree);
+  }
+}
