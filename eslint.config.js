@@ -15,4 +15,8 @@ const layering = LAYERS.slice(1).map((layer, index) => ({
   },
 }));
 
-module.exports = defineConfig([{ ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results'] }, expo, ...layering]);
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results'] },
+  expo,
+  ...layering,
+]);

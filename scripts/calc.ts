@@ -17,7 +17,8 @@ function readOptions(): CalcSettings & ReadOptions {
   });
   const angle = values.angle.toLowerCase();
   if (angle !== 'deg' && angle !== 'rad') throw new Error(`--angle is deg or rad, not “${values.angle}”`);
-  if (!/^(\d|10)$/.test(values.decimals)) throw new Error(`--decimals is a whole number from 0 to 10, not “${values.decimals}”`);
+  if (!/^(\d|10)$/.test(values.decimals))
+    throw new Error(`--decimals is a whole number from 0 to 10, not “${values.decimals}”`);
   try {
     return { angle, decimals: Number(values.decimals), decimalMark: styleOfLocale(values.locale).decimalMark };
   } catch {

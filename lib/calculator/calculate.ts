@@ -39,7 +39,8 @@ function certainDigits(value: Real, round: Rounder, pass: Pass): { text: string;
   pass.budget.spend(4 * productCost(pass.bits + Math.abs(value.magnitude)));
   const inner = round(value.point(-1));
   const outer = round(value.point(1));
-  if (inner.text === outer.text) return { text: inner.text, rounded: inner.rounding < 0 || outer.rounding > 0 || undefined };
+  if (inner.text === outer.text)
+    return { text: inner.text, rounded: inner.rounding < 0 || outer.rounding > 0 || undefined };
 
   // The ball lies across a rounding tie or a change of notation, so it may be that very point.
   const boundary = Decimal.from(toSignificantDigits(value.point(0), BOUNDARY_DIGITS).text);

@@ -1,4 +1,5 @@
-export type Cause = 'division-by-zero' | 'not-defined' | 'too-large' | 'too-small' | 'unreadable' | 'too-long' | 'too-complex';
+export type Cause =
+  'division-by-zero' | 'not-defined' | 'too-large' | 'too-small' | 'unreadable' | 'too-long' | 'too-complex';
 
 /**
  * Why there is no result. It is thrown inside the evaluator and returned at its edge. It does not

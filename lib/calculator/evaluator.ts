@@ -68,7 +68,8 @@ function step(tree: Tree, pass: Pass): Real {
       return literal(tree.text, pass);
     case 'binary': {
       const { left, operator, right } = tree;
-      if (operator === '^' && left.kind === 'constant' && left.name === 'e') return exp(lastOperand(right, tree, pass), pass);
+      if (operator === '^' && left.kind === 'constant' && left.name === 'e')
+        return exp(lastOperand(right, tree, pass), pass);
       return BINARY[operator](evaluate(left, pass), lastOperand(right, tree, pass), pass);
     }
     case 'share': {

@@ -22,7 +22,8 @@ export function toKept(value: Real): KeptValue {
 export function fromKept(kept: KeptValue): Real {
   let value = restored.get(kept);
   if (!value) {
-    value = 'exact' in kept ? Decimal.from(kept.exact) : new Ball(integer(kept.mid), integer(kept.radius), kept.exponent);
+    value =
+      'exact' in kept ? Decimal.from(kept.exact) : new Ball(integer(kept.mid), integer(kept.radius), kept.exponent);
     restored.set(kept, value);
   }
   return value;

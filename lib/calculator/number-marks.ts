@@ -14,7 +14,12 @@ function ungroup(whole: string): string | undefined {
  * `written` holds ASCII digits and `markCount` marks, the last at `lastMark`. Returns it with no
  * grouping and a point for its decimal mark, or undefined if no reading is valid.
  */
-export function resolveMarks(written: string, markCount: number, lastMark: number, decimalMark: string): string | undefined {
+export function resolveMarks(
+  written: string,
+  markCount: number,
+  lastMark: number,
+  decimalMark: string,
+): string | undefined {
   const mark = written.charAt(lastMark);
   if (markCount === 1 && mark === '.' && decimalMark !== ',' && written.length > 1) return written;
   if (mark === ' ' || mark === "'" || written.indexOf(mark) < lastMark) return ungroup(written);

@@ -42,7 +42,11 @@ class Parser {
 
   private term(): Tree {
     let left = this.signed();
-    for (let token = this.next; token && token.kind !== '+' && token.kind !== '−' && token.kind !== ')'; token = this.next) {
+    for (
+      let token = this.next;
+      token && token.kind !== '+' && token.kind !== '−' && token.kind !== ')';
+      token = this.next
+    ) {
       if (token.kind === '×' || token.kind === '÷') {
         this.advance();
         left = { kind: 'binary', at: token.at, operator: token.kind, left, right: this.signed() };

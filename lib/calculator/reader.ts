@@ -12,7 +12,9 @@ export interface ReadOptions {
 }
 
 const SIGNS = new Map<string, Glyph>([
-  ...(['+', '−', '×', '÷', '^', '%', '!', '²', '³', '(', ')', '√', '∛', 'π'] as const).map((sign) => [sign, sign] as const),
+  ...(['+', '−', '×', '÷', '^', '%', '!', '²', '³', '(', ')', '√', '∛', 'π'] as const).map(
+    (sign) => [sign, sign] as const,
+  ),
   ['-', '−'],
   ['*', '×'],
   ['/', '÷'],

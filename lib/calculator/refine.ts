@@ -12,7 +12,12 @@ const PRECISIONS = [96, 256, ASSUMING_BITS, 1792, 3584, 7168, 14_336, MAX_BITS];
  * `conclude` answers the question or throws DOUBT. An answer that rests on two values counting as
  * equal is checked at higher precisions while they might differ, and stands if the budget ends first.
  */
-export function refine<T>(tree: Tree, angle: AngleUnit, conclude: (value: Real, pass: Pass) => T, budget = new Budget()): Outcome<T> {
+export function refine<T>(
+  tree: Tree,
+  angle: AngleUnit,
+  conclude: (value: Real, pass: Pass) => T,
+  budget = new Budget(),
+): Outcome<T> {
   let outcome: Outcome<T> | undefined;
   for (const bits of PRECISIONS) {
     const pass = new Pass(bits, angle, budget);

@@ -1,4 +1,17 @@
-import { areShort, commonFactor, INT_0, INT_1, integer, isOne, powerOfTen, shift, signOf, toDouble, type Integer, type Sign } from './integer';
+import {
+  areShort,
+  commonFactor,
+  INT_0,
+  INT_1,
+  integer,
+  isOne,
+  powerOfTen,
+  shift,
+  signOf,
+  toDouble,
+  type Integer,
+  type Sign,
+} from './integer';
 
 /** Euclid steps that `reduced` spends: enough for any fraction of up to 80 digits, and most of 200. */
 export const REDUCING_STEPS = 400;
@@ -15,7 +28,10 @@ export function splitLiteral(text: string): { digits: string; exponent: number }
   const exponent = mark < 0 ? 0 : Number(text.slice(mark + 1));
   const point = mantissa.indexOf('.');
   if (point < 0) return { digits: mantissa, exponent };
-  return { digits: mantissa.slice(0, point) + mantissa.slice(point + 1), exponent: exponent + point + 1 - mantissa.length };
+  return {
+    digits: mantissa.slice(0, point) + mantissa.slice(point + 1),
+    exponent: exponent + point + 1 - mantissa.length,
+  };
 }
 
 /**
@@ -148,7 +164,10 @@ export class Decimal {
   /** Plain ASCII with exactly `places` decimals, rounded half away from zero. Never `-0`. */
   toFixed(places: number): string {
     const { num, sign } = this.round(places);
-    const digits = num.abs().toString().padStart(places + 1, '0');
+    const digits = num
+      .abs()
+      .toString()
+      .padStart(places + 1, '0');
     const text = places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
     return sign < 0 ? `-${text}` : text;
   }
@@ -157,7 +176,9 @@ export class Decimal {
   toString(): string {
     const { num, den } = this.reduced();
     if (isOne(den)) return num.toString();
-    return signOf(powerOfTen(40).mod(den)) === 0 ? this.toFixed(40).replace(/0+$/, '') : `${num.toString()}/${den.toString()}`;
+    return signOf(powerOfTen(40).mod(den)) === 0
+      ? this.toFixed(40).replace(/0+$/, '')
+      : `${num.toString()}/${den.toString()}`;
   }
 
   toJSON(): string {

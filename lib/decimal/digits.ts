@@ -51,7 +51,7 @@ export function toDisplayDigits(value: Decimal, decimals: number): Digits {
     signOf(units) > 0 &&
     units.lesser(powerOfTen(MAX_PLAIN_DIGITS + decimals)) &&
     (units.greater(powerOfTen(Math.max(0, decimals + MIN_PLAIN_EXPONENT))) ||
-    value.num.multiply(powerOfTen(-MIN_PLAIN_EXPONENT)).compareAbs(value.den) >= 0);
+      value.num.multiply(powerOfTen(-MIN_PLAIN_EXPONENT)).compareAbs(value.den) >= 0);
   if (isPlain) return { text: withPoint(value, units.toString(), decimals), rounding };
 
   const places = Math.max(decimals, MIN_MANTISSA_PLACES);
@@ -64,6 +64,8 @@ export function toSignificantDigits(value: Decimal, count: number): Digits {
   if (value.sign === 0) return ZERO;
   const { digits, exponent, rounding } = significand(value, count);
   const isPlain = exponent >= MIN_PLAIN_EXPONENT && exponent < count;
-  const text = isPlain ? withPoint(value, digits, count - 1 - exponent) : `${withPoint(value, digits, count - 1)}E${exponent}`;
+  const text = isPlain
+    ? withPoint(value, digits, count - 1 - exponent)
+    : `${withPoint(value, digits, count - 1)}E${exponent}`;
   return { text, rounding };
 }

@@ -40,7 +40,9 @@ const COUNTS = Array.from({ length: 512 }, (_, count) => BigInt(count));
 
 /** n × 2^by, rounded toward −∞. */
 export function shift(n: Integer, by: number): Integer {
-  return bigInt(by >= 0 ? (n as Wrapped).value << (COUNTS[by] ?? BigInt(by)) : (n as Wrapped).value >> (COUNTS[-by] ?? BigInt(-by)));
+  return bigInt(
+    by >= 0 ? (n as Wrapped).value << (COUNTS[by] ?? BigInt(by)) : (n as Wrapped).value >> (COUNTS[-by] ?? BigInt(-by)),
+  );
 }
 
 const PAST_DOUBLES = 1n << 1023n;
@@ -119,6 +121,9 @@ export function floorRoot(n: Integer, degree: number): Integer {
   for (;;) {
     const quotient = n.divide(degree === 2 ? root : root.pow(degree - 1));
     if (quotient.geq(root)) return root;
-    root = root.multiply(degree - 1).add(quotient).divide(degree);
+    root = root
+      .multiply(degree - 1)
+      .add(quotient)
+      .divide(degree);
   }
 }

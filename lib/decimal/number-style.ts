@@ -34,7 +34,9 @@ export function localize(plain: string, style: NumberStyle): string {
   return plain
     .replace('.', style.decimalMark)
     .replace(/^(-?)(\d{4,})/, (_, sign: string, whole: string) => {
-      const digits = [...whole].map((digit, i) => (endsGroup(whole.length - 1 - i, style) ? digit + style.groupMark : digit));
+      const digits = [...whole].map((digit, i) =>
+        endsGroup(whole.length - 1 - i, style) ? digit + style.groupMark : digit,
+      );
       return sign + digits.join('');
     })
     .replace(/-/g, '−');

@@ -26,7 +26,14 @@ export const anyTree = fc.letrec((tie) => ({
         operand: tie('tree'),
       }),
     },
-    { weight: 4, arbitrary: node('binary', { operator: fc.constantFrom('+', '−', '×', '÷', '^'), left: tie('tree'), right: tie('tree') }) },
+    {
+      weight: 4,
+      arbitrary: node('binary', {
+        operator: fc.constantFrom('+', '−', '×', '÷', '^'),
+        left: tie('tree'),
+        right: tie('tree'),
+      }),
+    },
     node('share', { operator: fc.constantFrom('+', '−'), left: tie('tree'), right: tie('percentage') }),
   ),
   percentage: fc

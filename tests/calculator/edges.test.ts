@@ -116,7 +116,9 @@ describe('typed text', () => {
     ['2==', '.', 'unreadable'],
     ['.', '.', 'unreadable'],
     ['', '.', 'unreadable'],
-  ])('%j with decimal mark %s is %s', (text, decimalMark, expected) => expect(calc(text, { decimalMark })).toBe(expected));
+  ])('%j with decimal mark %s is %s', (text, decimalMark, expected) =>
+    expect(calc(text, { decimalMark })).toBe(expected),
+  );
 
   test.each([
     ['2+×3', 'Cannot be read at position 3: a number is missing before “×”'],

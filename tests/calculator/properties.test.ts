@@ -24,7 +24,9 @@ test('a printed tree parses back to itself', () => {
 });
 
 test('the laws of arithmetic hold to the last digit, for roots and logs too', () => {
-  const operand = fc.tuple(fc.constantFrom('', '−', '√', 'sin', 'atan'), numberText).map(([prefix, text]) => `(${prefix}(${text}))`);
+  const operand = fc
+    .tuple(fc.constantFrom('', '−', '√', 'sin', 'atan'), numberText)
+    .map(([prefix, text]) => `(${prefix}(${text}))`);
   fc.assert(
     fc.property(operand, operand, operand, anyAngle, (a, b, c, angle) => {
       for (const law of [
@@ -67,7 +69,10 @@ describe.each([
         const truth = value(tree, angle);
         fc.pre(!truth.isNaN());
         const ends = [toReference(ours.point(-1)), toReference(ours.point(1))];
-        expect([printTree(tree), truth.gte(D.min(...ends)) && truth.lte(D.max(...ends))]).toEqual([printTree(tree), true]);
+        expect([printTree(tree), truth.gte(D.min(...ends)) && truth.lte(D.max(...ends))]).toEqual([
+          printTree(tree),
+          true,
+        ]);
       }),
       { numRuns },
     );
@@ -75,7 +80,19 @@ describe.each([
 });
 
 test('any string gives a result or a typed error', () => {
-  const fragments = [...'0123456789.,+−×÷^%!²³()√∛πeE =', 'sin(', 'cos(', 'tan(', 'asin(', 'acos(', 'atan(', 'ln(', 'log(', 'E9999', 'E−9999'];
+  const fragments = [
+    ...'0123456789.,+−×÷^%!²³()√∛πeE =',
+    'sin(',
+    'cos(',
+    'tan(',
+    'asin(',
+    'acos(',
+    'atan(',
+    'ln(',
+    'log(',
+    'E9999',
+    'E−9999',
+  ];
   const text = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.string({ unit: fc.constantFrom(...fragments) }),

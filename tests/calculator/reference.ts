@@ -17,7 +17,11 @@ export function referenceAt(precision) {
       case 'negate':
         return of(tree.operand).neg();
       case 'share':
-        return of(tree.left).times(of(tree.right).times(tree.operator === '+' ? 1 : -1).plus(1));
+        return of(tree.left).times(
+          of(tree.right)
+            .times(tree.operator === '+' ? 1 : -1)
+            .plus(1),
+        );
       case 'binary': {
         const method = { '+': 'plus', '−': 'minus', '×': 'times', '÷': 'div', '^': 'pow' }[tree.operator];
         return of(tree.left)[method](of(tree.right));
@@ -33,7 +37,15 @@ export function referenceAt(precision) {
     if (name === 'sin' || name === 'cos') return x.times(unit)[name]();
     if (name === 'tan') return x.times(unit).sin().div(x.times(unit).cos());
     if (name === 'asin' || name === 'acos' || name === 'atan') return x[name]().div(unit);
-    const [method, ...args] = { '%': ['div', 100], '²': ['pow', 2], '³': ['pow', 3], '√': ['sqrt'], '∛': ['cbrt'], ln: ['ln'], log: ['log'] }[name];
+    const [method, ...args] = {
+      '%': ['div', 100],
+      '²': ['pow', 2],
+      '³': ['pow', 3],
+      '√': ['sqrt'],
+      '∛': ['cbrt'],
+      ln: ['ln'],
+      log: ['log'],
+    }[name];
     return x[method](...args);
   }
 

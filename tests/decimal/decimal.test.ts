@@ -19,7 +19,14 @@ test('sums and products obey the laws of a field', () => {
 
 test('its text reads back as the same number', () => {
   fc.assert(fc.property(anyDecimal, (a) => void expect(Decimal.from(a.toString()).equals(a)).toBe(true)));
-  expect(['12.50', '-1/8', '2/6', '1E3', '100', '-0.0'].map((text) => Decimal.from(text).toString())).toEqual(['12.5', '-0.125', '1/3', '1000', '100', '0']);
+  expect(['12.50', '-1/8', '2/6', '1E3', '100', '-0.0'].map((text) => Decimal.from(text).toString())).toEqual([
+    '12.5',
+    '-0.125',
+    '1/3',
+    '1000',
+    '100',
+    '0',
+  ]);
 });
 
 test.each([
@@ -41,7 +48,9 @@ test('a float or stray text is refused', () => {
 });
 
 test('bit lengths are exact, next to powers of two as well', () => {
-  const nearPower = fc.tuple(fc.nat(3000), fc.bigInt({ min: -1n, max: 1n })).map(([k, step]) => (1n << BigInt(k)) + step);
+  const nearPower = fc
+    .tuple(fc.nat(3000), fc.bigInt({ min: -1n, max: 1n }))
+    .map(([k, step]) => (1n << BigInt(k)) + step);
   fc.assert(
     fc.property(fc.oneof(huge, nearPower), (n) => {
       expect(bitLength(bigInt(n))).toBe(n === 0n ? 0 : n.toString(2).replace('-', '').length);

@@ -65,7 +65,9 @@ export class Ball {
   /** The midpoint, moved `side` radii away from zero. */
   point(side: -1 | 0 | 1): Decimal {
     const units = this.mid.add(this.radius.multiply(side * signOf(this.mid)));
-    return this.exponent >= 0 ? new Decimal(shift(units, this.exponent), INT_1) : new Decimal(units, shift(INT_1, -this.exponent));
+    return this.exponent >= 0
+      ? new Decimal(shift(units, this.exponent), INT_1)
+      : new Decimal(units, shift(INT_1, -this.exponent));
   }
 
   nearestInteger(): Integer {

@@ -28,13 +28,27 @@ function constant(name: string, alternating: boolean, terms: readonly (readonly 
     budget.spendOnce(name, bits * termsPerBit * (250 + bits / 9));
     if (bits + GUARD_BITS > knownBits) {
       knownBits = bits + GUARD_BITS;
-      known = terms.reduce((sum, [weight, n]) => sum.add(inverseSeries(n, knownBits, alternating).multiply(weight)), INT_0);
+      known = terms.reduce(
+        (sum, [weight, n]) => sum.add(inverseSeries(n, knownBits, alternating).multiply(weight)),
+        INT_0,
+      );
     }
     return new Ball(shift(known, bits - knownBits), INT_2, -bits);
   };
 }
 
 // Machin's formula, and two of its kind for logarithms.
-export const pi = constant('π', true, [[16, 5], [-4, 239]]);
-export const ln2 = constant('ln 2', false, [[18, 26], [-2, 4801], [8, 8749]]);
-export const ln10 = constant('ln 10', false, [[46, 31], [34, 49], [20, 161]]);
+export const pi = constant('π', true, [
+  [16, 5],
+  [-4, 239],
+]);
+export const ln2 = constant('ln 2', false, [
+  [18, 26],
+  [-2, 4801],
+  [8, 8749],
+]);
+export const ln10 = constant('ln 10', false, [
+  [46, 31],
+  [34, 49],
+  [20, 161],
+]);

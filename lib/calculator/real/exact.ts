@@ -1,6 +1,15 @@
 /** Exact sums, products and roots that give up, before the work, if the fraction would grow too long. */
 import { ALIGNING_STEPS, Decimal, REDUCING_STEPS } from '@/lib/decimal/decimal';
-import { areShort, bitLength, commonFactor, floorRoot, isOne, log2, MAX_INTEGER_BITS, type Integer } from '@/lib/decimal/integer';
+import {
+  areShort,
+  bitLength,
+  commonFactor,
+  floorRoot,
+  isOne,
+  log2,
+  MAX_INTEGER_BITS,
+  type Integer,
+} from '@/lib/decimal/integer';
 
 import { productCost, type Budget } from './budget';
 

@@ -1,0 +1,56 @@
+import type { Key } from '@/lib/calculator/editor';
+
+export type KeyTone = 'digit' | 'operator' | 'secondary' | 'equals' | 'clear';
+
+export interface KeyFace {
+  key: Key | 'shift';
+  label: string;
+  spoken: string;
+  tone: KeyTone;
+  shifted?: KeyFace;
+}
+
+const toned =
+  (tone: KeyTone) =>
+  (key: KeyFace['key'], spoken: string = key, label: string = key, shifted?: KeyFace): KeyFace => ({
+    key,
+    spoken,
+    label,
+    tone,
+    shifted,
+  });
+
+const digit = toned('digit');
+const operator = toned('operator');
+const extra = toned('secondary');
+
+export const STANDARD_KEYS: KeyFace[][] = [
+  [
+    toned('clear')('clear', 'Clear', 'AC'),
+    extra('(', 'Open bracket'),
+    extra(')', 'Close bracket'),
+    extra('%', 'Percent'),
+    extra('backspace', 'Backspace'),
+  ],
+  [digit('7'), digit('8'), digit('9'), operator('÷', 'Divide')],
+  [digit('4'), digit('5'), digit('6'), operator('×', 'Multiply')],
+  [digit('1'), digit('2'), digit('3'), operator('−', 'Minus')],
+  [digit('0'), digit('.', 'Decimal mark'), toned('equals')('=', 'Equals'), operator('+', 'Plus')],
+];
+
+export const SCIENTIFIC_KEYS: KeyFace[][] = [
+  [
+    extra('shift', 'Second functions', '2nd'),
+    extra('sin(', 'Sine', 'sin', extra('asin(', 'Inverse sine', 'asin')),
+    extra('cos(', 'Cosine', 'cos', extra('acos(', 'Inverse cosine', 'acos')),
+    extra('tan(', 'Tangent', 'tan', extra('atan(', 'Inverse tangent', 'atan')),
+    extra('ln(', 'Natural logarithm', 'ln', extra('log(', 'Logarithm', 'log')),
+  ],
+  [
+    extra('²', 'Square', 'x²', extra('!', 'Factorial', 'x!')),
+    extra('^', 'Power', 'xʸ', extra('root', 'Any root', 'ʸ√x')),
+    extra('√(', 'Square root', '√', extra('∛(', 'Cube root', '∛')),
+    extra('π', 'Pi', 'π', extra('e', 'The constant e')),
+    extra('E', 'Times ten to the power'),
+  ],
+];

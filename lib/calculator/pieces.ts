@@ -1,0 +1,78 @@
+/** The expression being keyed in: one piece for each key press, so that backspace undoes one. */
+import { localize, type NumberStyle } from '@/lib/decimal';
+
+import { attempt, type Outcome } from './errors';
+import type { KeptValue } from './kept-value';
+import { parse } from './parser';
+import type { ConstantName, FunctionName, Operator, PostfixSign, RootSign, Token } from './tokens';
+import type { Tree } from './tree';
+
+type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
+export type Stroke =
+  Digit | '.' | 'E' | Operator | PostfixSign | ConstantName | '(' | ')' | `${FunctionName | RootSign}(`;
+
+/** An earlier result: its full value, and the text that stands for it. */
+export interface ResultPiece {
+  value: KeptValue;
+  text: string;
+  rounded: boolean;
+}
+
+export type Piece = Stroke | ResultPiece;
+
+export const isOperator = (piece: Piece | undefined) => typeof piece === 'string' && '+−×÷^'.includes(piece);
+export const isOpening = (piece: Piece | undefined) => typeof piece === 'string' && piece.endsWith('(');
+
+export function openBrackets(pieces: readonly Piece[]): number {
+  return pieces.filter(isOpening).length - pieces.filter((piece) => piece === ')').length;
+}
+
+/** A number as far as it is typed, in plain ASCII, or any other piece. */
+type Part = { at: number; number: string } | { at: number; piece: Piece };
+
+export function toParts(pieces: readonly Piece[]): Part[] {
+  const parts: Part[] = [];
+  pieces.forEach((piece, at) => {
+    const last = parts[parts.length - 1];
+    const isNumeric = typeof piece === 'string' && '0123456789.E'.includes(piece);
+    if (last && 'number' in last && piece === '−' && last.number.endsWith('E')) last.number += '-';
+    else if (last && 'number' in last && isNumeric) last.number += piece;
+    else parts.push(isNumeric ? { at, number: piece } : { at, piece });
+  });
+  return parts;
+}
+
+function toTokens(part: Part): Token[] {
+  const { at } = part;
+  if ('number' in part) return [{ kind: 'number', at, text: part.number.replace(/E-?$/, '') }];
+  const { piece } = part;
+  if (typeof piece !== 'string') return [{ kind: 'result', at, value: piece.value }];
+  // What is left is a glyph, or a function's name and its bracket.
+  const glyphs = piece.length > 1 ? [piece.slice(0, -1), '('] : [piece];
+  return glyphs.map((kind) => ({ kind, at }) as Token);
+}
+
+export function parsePieces(pieces: readonly Piece[]): Outcome<Tree> {
+  return attempt(() => parse(toParts(pieces).flatMap(toTokens), pieces.length));
+}
+
+function writePart(part: Part, style: NumberStyle): string {
+  if ('number' in part) return localize(part.number, style);
+  if (typeof part.piece === 'string') return part.piece;
+  const text = (part.piece.rounded ? '≈' : '') + localize(part.piece.text, style);
+  return part.piece.rounded || text.startsWith('−') ? `(${text})` : text;
+}
+
+/** The expression as it is drawn, with each implied × written out. */
+export function writePieces(pieces: readonly Piece[], style: NumberStyle): string {
+  let afterValue = false;
+  return toParts(pieces)
+    .map((part) => {
+      const piece = 'piece' in part ? part.piece : undefined;
+      const continuesValue = isOperator(piece) || (typeof piece === 'string' && '%!²³)'.includes(piece));
+      const times = afterValue && !continuesValue ? '×' : '';
+      afterValue = !isOperator(piece) && !isOpening(piece);
+      return times + writePart(part, style);
+    })
+    .join('');
+}

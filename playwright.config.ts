@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+const PORT = process.env.WEB_PORT ?? '8391';
+const baseURL = `http://127.0.0.1:${PORT}`;
+const executablePath = execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  use: { baseURL, viewport: { width: 390, height: 844 }, launchOptions: { executablePath } },
+  webServer: {
+    command: 'npx expo export --platform web && npx tsx scripts/serve-web.ts',
+    url: baseURL,
+    timeout: 600_000,
+    env: { PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  },
+});
