@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const digits = (max) => fc.bigInt({ min: 0n, max: 10n ** BigInt(max) }).map(String);
 

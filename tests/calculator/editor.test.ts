@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SCIENTIFIC_KEYS, STANDARD_KEYS } from '@/constants/keypads';
 import { EMPTY_EDITOR, pressKey, preview } from '@/lib/calculator/editor';

@@ -1,5 +1,5 @@
 import bigInt from 'big-integer';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateText, CalcError, printTree } from '@/lib/calculator';
 import { evaluate } from '@/lib/calculator/evaluator';

@@ -1,5 +1,5 @@
 import bigInt from 'big-integer';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Decimal, localize, styleOfLocale } from '@/lib/decimal';
 import { bitLength, floorRoot } from '@/lib/decimal/integer';
