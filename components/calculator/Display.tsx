@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, Text, View, type ScrollViewInstance } from 'react-native';
 
 import { useLook } from '@/components/use-look';
 import { CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
@@ -18,7 +18,7 @@ export function Display() {
   const [styles, palette] = useLook(paint);
   const { editor, settings, scientific } = useCalculator();
   const [room, setRoom] = useState({ width: 240, height: 40 });
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ScrollViewInstance>(null);
 
   const { pieces, result, error } = editor;
   const shown = error ? undefined : (result ?? preview(pieces, settings));

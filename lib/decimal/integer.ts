@@ -32,8 +32,17 @@ export function signOf(n: Integer): Sign {
 
 export const isOne = (n: Integer) => (n as Wrapped).value === 1n;
 
-/** The nearest double. For counts, estimates and seeds; never for a result. */
-export const toDouble = (n: Integer) => Number((n as Wrapped).value);
+const WORD = 1n << 62n;
+const MINUS_WORD = -WORD;
+
+/** A double close to n, and equal to it if n is safe. For counts, estimates and seeds; never for a result. */
+export function toDouble(n: Integer): number {
+  const { value } = n as Wrapped;
+  if (value < WORD && value > MINUS_WORD) return Number(value);
+  // Hermes 0.12 converts longer integers wrongly, so only the leading bits are converted.
+  const dropped = bitLength(n) - 60;
+  return toDouble(shift(n, -dropped)) * 2 ** dropped;
+}
 
 /** Converting a count costs more than a short shift does. */
 const COUNTS = Array.from({ length: 512 }, (_, count) => BigInt(count));
@@ -45,7 +54,13 @@ export function shift(n: Integer, by: number): Integer {
   );
 }
 
-const PAST_DOUBLES = 1n << 1023n;
+const POWERS_OF_TWO = COUNTS.map((count) => 1n << count);
+const PAST_TABLE = 1n << 511n;
+const HALVINGS = [32_768, 16_384, 8192, 4096, 2048, 1024, 512, 256].map((bits) => ({
+  bits,
+  count: BigInt(bits),
+  power: 1n << BigInt(bits),
+}));
 const SHORT = 1n << 256n;
 const MINUS_SHORT = -SHORT;
 
@@ -60,18 +75,19 @@ export function bitLength(n: Integer): number {
   const value = (n as Wrapped).value;
   let top = value < 0n ? -value : value;
   let length = 0;
-  // Halve the search until what is left fits in a double.
-  for (let step = 1 << 16; top >= PAST_DOUBLES; step >>= 1) {
-    const rest = top >> BigInt(step);
-    if (rest > 0n) {
-      top = rest;
-      length += step;
+  // Cut a long number down to the table, then search the table.
+  while (top >= PAST_TABLE) {
+    for (const { bits, count, power } of HALVINGS) {
+      if (top < power) continue;
+      top >>= count;
+      length += bits;
     }
   }
-  const double = Number(top);
-  if (double < 0x1_0000_0000) return length + 32 - Math.clz32(double);
-  const dropped = Math.floor(Math.log2(double)) - 16;
-  return length + dropped + 32 - Math.clz32(Number(top >> (COUNTS[dropped] ?? BigInt(dropped))));
+  let rest = 0;
+  for (let step = 256; step > 0; step >>= 1) {
+    if (top >= (POWERS_OF_TWO[rest + step - 1] as bigint)) rest += step;
+  }
+  return length + rest;
 }
 
 /** An estimate of log₂|n|, good to about 15 digits. */
@@ -100,7 +116,7 @@ export function powerOfTen(exponent: number): Integer {
  */
 export function commonFactor(a: Integer, b: Integer, maxSteps: number): Integer {
   for (let step = 0; signOf(b) !== 0; step++) {
-    if (step === maxSteps) return INT_1;
+    if (step === maxSteps || isOne(b)) return INT_1;
     const rest = a.mod(b);
     a = b;
     b = rest;

@@ -28,7 +28,7 @@ export function payForDivision(x: Decimal, budget: Budget): void {
 
 function euclidCost(a: number, b: number, maxSteps: number): number {
   const shorter = Math.min(a, b);
-  return 2 * productCost(a, b) + Math.min(maxSteps, shorter) * (100 + shorter / 4);
+  return 2 * productCost(a, b) + Math.min(maxSteps, shorter) * (100 + shorter / 2);
 }
 
 export function lowestTerms(x: Decimal, budget: Budget): Decimal {
@@ -58,7 +58,7 @@ function productIfFits(a: Decimal, b: Decimal, budget: Budget): Decimal | undefi
   const nums = [bitLength(a.num), bitLength(b.num)] as const;
   const dens = [bitLength(a.den), bitLength(b.den)] as const;
   if (Math.max(nums[0] + nums[1], dens[0] + dens[1]) > MAX_INTEGER_BITS) return undefined;
-  budget.spend(2 * (productCost(...nums) + productCost(...dens)));
+  budget.spend(2 * (productCost(...nums) + productCost(...dens)) + nums[0] + nums[1] + dens[0] + dens[1]);
   return a.multiply(b);
 }
 
