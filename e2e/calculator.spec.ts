@@ -1,24 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-const NAMES = {
-  '+': 'Plus',
-  '−': 'Minus',
-  '×': 'Multiply',
-  '÷': 'Divide',
-  '%': 'Percent',
-  '=': 'Equals',
-  '.': 'Decimal mark',
-  '^': 'Power',
-  '√': 'Square root',
-  '²': 'Square',
-};
-
-async function keyIn(page, keys) {
-  for (const key of keys) await page.getByRole('button', { name: NAMES[key] ?? key, exact: true }).click();
-}
-
-const goScientific = (page) => page.getByRole('button', { name: /switch to scientific/ }).click();
+import { goScientific, keyIn } from './keys';
 
 test.beforeEach(({ page }) => page.goto('/'));
 

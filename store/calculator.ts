@@ -1,7 +1,11 @@
 import { create } from 'zustand';
 
 import type { CalcSettings } from '@/lib/calculator';
-import { EMPTY_EDITOR, pressKey, type Editor, type Key } from '@/lib/calculator/editor';
+import { EMPTY_EDITOR, insertResult, pressKey, type Editor, type Key } from '@/lib/calculator/editor';
+import { writePieces, type ResultPiece } from '@/lib/calculator/pieces';
+import { PLAIN_STYLE } from '@/lib/decimal';
+
+import { recordCalculation } from './history';
 
 interface CalculatorState {
   editor: Editor;
@@ -15,8 +19,18 @@ export const useCalculator = create<CalculatorState>(() => ({
   scientific: false,
 }));
 
-export const press = (key: Key) =>
-  useCalculator.setState(({ editor, settings }) => ({ editor: pressKey(editor, key, settings) }));
+export function press(key: Key): void {
+  const { editor: before, settings, scientific } = useCalculator.getState();
+  const editor = pressKey(before, key, settings);
+  useCalculator.setState({ editor });
+  if (editor.result && !before.result) {
+    const mode = scientific ? 'scientific' : 'standard';
+    void recordCalculation({ expression: writePieces(editor.pieces, PLAIN_STYLE), result: editor.result, mode });
+  }
+}
+
+export const reuseResult = (result: ResultPiece) =>
+  useCalculator.setState(({ editor }) => ({ editor: insertResult(editor, result) }));
 
 export const toggleMode = () => useCalculator.setState(({ scientific }) => ({ scientific: !scientific }));
 

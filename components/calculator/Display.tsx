@@ -1,15 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View, type ScrollViewInstance } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { useLook } from '@/components/use-look';
 import { CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
 import { describeError } from '@/lib/calculator';
 import { preview } from '@/lib/calculator/editor';
-import { openBrackets, writePieces } from '@/lib/calculator/pieces';
-import { localize } from '@/lib/decimal';
+import { openBrackets, writePieces, writeShown } from '@/lib/calculator/pieces';
 import { deviceNumberStyle } from '@/services/locale';
 import { toggleAngle, toggleMode, useCalculator } from '@/store/calculator';
+import { useHistory } from '@/store/history';
 
 /** The widest figure of the typeface, as a share of the font size. */
 const FIGURE_WIDTH = 0.66;
@@ -17,12 +19,13 @@ const FIGURE_WIDTH = 0.66;
 export function Display() {
   const [styles, palette] = useLook(paint);
   const { editor, settings, scientific } = useCalculator();
+  const problem = useHistory((state) => state.problem);
   const [room, setRoom] = useState({ width: 240, height: 40 });
   const scroller = useRef<ScrollViewInstance>(null);
 
   const { pieces, result, error } = editor;
   const shown = error ? undefined : (result ?? preview(pieces, settings));
-  const figure = shown ? (shown.rounded ? '≈' : '') + localize(shown.text, deviceNumberStyle) : error ? 'Error' : '';
+  const figure = shown ? writeShown(shown, deviceNumberStyle) : error ? 'Error' : '';
   const text = pieces.length === 0 ? '0' : figure;
   const fontSize = Math.min(
     result ? 78 : 48,
@@ -50,6 +53,13 @@ export function Display() {
           ? pill('Scientific', 'Scientific, switch to standard', toggleMode)
           : pill('Standard', 'Standard, switch to scientific', toggleMode)}
         {scientific && pill(settings.angle.toUpperCase(), `${settings.angle}, switch angle unit`, toggleAngle)}
+        <View style={styles.spacer} />
+        <IconButton
+          icon="time-outline"
+          spoken="History"
+          color={palette.onDisplay}
+          onPress={() => router.navigate('/history')}
+        />
       </View>
       <ScrollView
         ref={scroller}
@@ -76,9 +86,9 @@ export function Display() {
           {text}
         </Text>
       </View>
-      {error && (
+      {(error || problem) && (
         <Text role="alert" maxFontSizeMultiplier={1.3} style={styles.cause}>
-          {describeError(error)}
+          {error ? describeError(error) : problem}
         </Text>
       )}
     </LinearGradient>
@@ -89,6 +99,7 @@ const paint = (palette: Palette) =>
   StyleSheet.create({
     card: { flex: 1, borderRadius: CORNER.card, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
     pills: { flexDirection: 'row', gap: SPACE.s },
+    spacer: { flex: 1 },
     pillTarget: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
     pill: {
       overflow: 'hidden',

@@ -76,6 +76,11 @@ export function pressKey(editor: Editor, key: Key, settings: CalcSettings): Edit
   return pieces.length > MAX_LENGTH ? { pieces: before, error: tooLong() } : { pieces };
 }
 
+/** Adds an earlier result to the expression in progress. */
+export function insertResult(editor: Editor, result: ResultPiece): Editor {
+  return { pieces: editor.result ? [result] : [...editor.pieces, result] };
+}
+
 /** The value so far. It passes over what dangles at the end, and is quiet about errors. */
 export function preview(pieces: readonly Piece[], settings: CalcSettings): Shown | undefined {
   const tree = parsePieces(dropTrailing(pieces, (piece) => isOperator(piece) || isOpening(piece)));

@@ -1,6 +1,7 @@
 /** The expression being keyed in: one piece for each key press, so that backspace undoes one. */
 import { localize, type NumberStyle } from '@/lib/decimal';
 
+import type { Shown } from './calculate';
 import { attempt, type Outcome } from './errors';
 import type { KeptValue } from './kept-value';
 import { parse } from './parser';
@@ -12,10 +13,8 @@ export type Stroke =
   Digit | '.' | 'E' | Operator | PostfixSign | ConstantName | '(' | ')' | `${FunctionName | RootSign}(`;
 
 /** An earlier result: its full value, and the text that stands for it. */
-export interface ResultPiece {
+export interface ResultPiece extends Shown {
   value: KeptValue;
-  text: string;
-  rounded: boolean;
 }
 
 export type Piece = Stroke | ResultPiece;
@@ -56,10 +55,13 @@ export function parsePieces(pieces: readonly Piece[]): Outcome<Tree> {
   return attempt(() => parse(toParts(pieces).flatMap(toTokens), pieces.length));
 }
 
+export const writeShown = ({ text, rounded }: Shown, style: NumberStyle) =>
+  (rounded ? '≈' : '') + localize(text, style);
+
 function writePart(part: Part, style: NumberStyle): string {
   if ('number' in part) return localize(part.number, style);
   if (typeof part.piece === 'string') return part.piece;
-  const text = (part.piece.rounded ? '≈' : '') + localize(part.piece.text, style);
+  const text = writeShown(part.piece, style);
   return part.piece.rounded || text.startsWith('−') ? `(${text})` : text;
 }
 

@@ -1,3 +1,3 @@
 export { Decimal } from './decimal';
 export { toDisplayDigits, toSignificantDigits, type Digits } from './digits';
-export { localize, PLAIN_STYLE, styleOfLocale, type NumberStyle } from './number-style';
+export { localize, localizeAll, PLAIN_STYLE, styleOfLocale, type NumberStyle } from './number-style';

@@ -41,3 +41,8 @@ export function localize(plain: string, style: NumberStyle): string {
     })
     .replace(/-/g, '−');
 }
+
+/** Restyles every plain number in an expression. */
+export function localizeAll(expression: string, style: NumberStyle): string {
+  return expression.replace(/\d+(\.\d*)?(E−?\d*)?/g, (plain) => localize(plain, style));
+}

@@ -1,0 +1,13 @@
+/** Entry n takes the database from version n to n + 1. Add entries; never change a released one. */
+export const MIGRATIONS = [
+  `CREATE TABLE history (
+     position INTEGER PRIMARY KEY AUTOINCREMENT,
+     id TEXT NOT NULL UNIQUE,
+     expression TEXT NOT NULL,
+     result TEXT NOT NULL,
+     rounded INTEGER NOT NULL,
+     value TEXT NOT NULL,
+     mode TEXT NOT NULL,
+     createdAt TEXT NOT NULL
+   );`,
+];

@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+
+import { deleteAllHistory, deleteHistoryEntry, insertHistory, selectHistory, type HistoryEntry } from '@/db/history';
+
+interface HistoryState {
+  /** Undefined until the History screen has read them. */
+  entries?: HistoryEntry[];
+  /** What the latest use of storage failed to do. */
+  problem?: string;
+}
+
+export const useHistory = create<HistoryState>(() => ({}));
+
+async function tryStorage(problem: string, job: () => Promise<unknown>): Promise<void> {
+  try {
+    await job();
+    useHistory.setState({ problem: undefined });
+  } catch {
+    useHistory.setState({ problem });
+  }
+}
+
+const reload = async () => useHistory.setState({ entries: await selectHistory() });
+
+export const loadHistory = () =>
+  tryStorage('History cannot be opened. If the app is open twice, close the other one.', reload);
+
+export const recordCalculation = (entry: Pick<HistoryEntry, 'expression' | 'result' | 'mode'>) =>
+  tryStorage('History is not being saved', async () =>
+    insertHistory({ ...entry, id: randomUUID(), createdAt: new Date().toISOString() }),
+  );
+
+export const forgetEntry = (id: string) =>
+  tryStorage('The entry could not be deleted', () => deleteHistoryEntry(id).then(reload));
+
+export const forgetAll = () => tryStorage('History could not be cleared', () => deleteAllHistory().then(reload));
