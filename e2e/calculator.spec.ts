@@ -56,3 +56,13 @@ for (const [width, height] of [
     });
   }
 }
+
+test('a hardware keyboard and pasted text reach the expression', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await keyIn(page, '2');
+  await page.keyboard.type('*');
+  await page.evaluate(() => navigator.clipboard.writeText('$1,299.99'));
+  await page.keyboard.press('ControlOrMeta+V');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('result')).toHaveText('2,599.98');
+});

@@ -3,7 +3,9 @@ import { create } from 'zustand';
 import type { CalcSettings } from '@/lib/calculator';
 import { EMPTY_EDITOR, insertResult, pressKey, type Editor, type Key } from '@/lib/calculator/editor';
 import { writePieces, type ResultPiece } from '@/lib/calculator/pieces';
+import { pasteText } from '@/lib/calculator/typed-text';
 import { PLAIN_STYLE } from '@/lib/decimal';
+import { deviceNumberStyle } from '@/services/locale';
 
 import { recordCalculation } from './history';
 
@@ -28,6 +30,9 @@ export function press(key: Key): void {
     void recordCalculation({ expression: writePieces(editor.pieces, PLAIN_STYLE), result: editor.result, mode });
   }
 }
+
+export const paste = (text: string) =>
+  useCalculator.setState(({ editor }) => ({ editor: pasteText(editor, text, deviceNumberStyle) }));
 
 export const reuseResult = (result: ResultPiece) =>
   useCalculator.setState(({ editor }) => ({ editor: insertResult(editor, result) }));

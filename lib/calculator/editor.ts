@@ -4,11 +4,12 @@ import type { CalcError } from './errors';
 import { keep } from './keep';
 import { MAX_LENGTH, tooLong } from './limits';
 import {
+  awaitsExponent,
   isOpening,
   isOperator,
   openBrackets,
   parsePieces,
-  toParts,
+  trailingNumber,
   type Piece,
   type ResultPiece,
   type Stroke,
@@ -35,14 +36,13 @@ function dropTrailing(pieces: readonly Piece[], isDangling: (piece: Piece | unde
 }
 
 function append(pieces: readonly Piece[], key: Stroke | 'root'): readonly Piece[] {
-  const part = toParts(pieces).pop();
-  const number = part && 'number' in part ? part.number : '';
+  const number = trailingNumber(pieces);
   const last = pieces[pieces.length - 1];
+  if (awaitsExponent(number) && !/^\d$/.test(key)) return key === '−' && last === 'E' ? [...pieces, key] : pieces;
   if (key === '.') return /[.E]/.test(number) ? pieces : number ? [...pieces, key] : [...pieces, '0', key];
   if (key === 'E') return number.includes('E') ? pieces : number ? [...pieces, key] : [...pieces, '1', key];
   if (/^\d$/.test(key) && number === '0') return [...pieces.slice(0, -1), key as Stroke];
-  if (key === '−') return number.endsWith('E-') ? pieces : [...pieces, key];
-  if (key === '+' && last === 'E') return pieces;
+  if (key === '−') return [...pieces, key];
   if (key === ')') return openBrackets(pieces) > 0 && !isOpening(last) && !isOperator(last) ? [...pieces, key] : pieces;
   const added: Stroke[] = key === 'root' ? ['^', '(', '1', '÷'] : [key];
   if (!isSuffix(key)) return [...pieces, ...added];
@@ -78,6 +78,7 @@ export function pressKey(editor: Editor, key: Key, settings: CalcSettings): Edit
 
 /** Adds an earlier result to the expression in progress. */
 export function insertResult(editor: Editor, result: ResultPiece): Editor {
+  if (awaitsExponent(trailingNumber(editor.pieces)) && !editor.result) return editor;
   return { pieces: editor.result ? [result] : [...editor.pieces, result] };
 }
 

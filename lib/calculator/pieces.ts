@@ -10,7 +10,7 @@ import type { Tree } from './tree';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type Stroke =
-  Digit | '.' | 'E' | Operator | PostfixSign | ConstantName | '(' | ')' | `${FunctionName | RootSign}(`;
+  Digit | '.' | 'E' | Operator | PostfixSign | ConstantName | RootSign | '(' | ')' | `${FunctionName | RootSign}(`;
 
 /** An earlier result: its full value, and the text that stands for it. */
 export interface ResultPiece extends Shown {
@@ -19,6 +19,8 @@ export interface ResultPiece extends Shown {
 
 export type Piece = Stroke | ResultPiece;
 
+export const isNumeric = (piece: Piece | undefined): piece is Digit | '.' | 'E' =>
+  typeof piece === 'string' && '0123456789.E'.includes(piece);
 export const isOperator = (piece: Piece | undefined) => typeof piece === 'string' && '+−×÷^'.includes(piece);
 export const isOpening = (piece: Piece | undefined) => typeof piece === 'string' && piece.endsWith('(');
 
@@ -29,17 +31,24 @@ export function openBrackets(pieces: readonly Piece[]): number {
 /** A number as far as it is typed, in plain ASCII, or any other piece. */
 type Part = { at: number; number: string } | { at: number; piece: Piece };
 
-export function toParts(pieces: readonly Piece[]): Part[] {
+function toParts(pieces: readonly Piece[]): Part[] {
   const parts: Part[] = [];
   pieces.forEach((piece, at) => {
     const last = parts[parts.length - 1];
-    const isNumeric = typeof piece === 'string' && '0123456789.E'.includes(piece);
     if (last && 'number' in last && piece === '−' && last.number.endsWith('E')) last.number += '-';
-    else if (last && 'number' in last && isNumeric) last.number += piece;
-    else parts.push(isNumeric ? { at, number: piece } : { at, piece });
+    else if (last && 'number' in last && isNumeric(piece)) last.number += piece;
+    else parts.push(isNumeric(piece) ? { at, number: piece } : { at, piece });
   });
   return parts;
 }
+
+/** The number being typed at the end, or '' if there is none. */
+export function trailingNumber(pieces: readonly Piece[]): string {
+  const part = toParts(pieces).pop();
+  return part && 'number' in part ? part.number : '';
+}
+
+export const awaitsExponent = (number: string) => /E-?$/.test(number);
 
 function toTokens(part: Part): Token[] {
   const { at } = part;
@@ -73,7 +82,7 @@ export function writePieces(pieces: readonly Piece[], style: NumberStyle): strin
       const piece = 'piece' in part ? part.piece : undefined;
       const continuesValue = isOperator(piece) || (typeof piece === 'string' && '%!²³)'.includes(piece));
       const times = afterValue && !continuesValue ? '×' : '';
-      afterValue = !isOperator(piece) && !isOpening(piece);
+      afterValue = !isOperator(piece) && !isOpening(piece) && piece !== '√' && piece !== '∛';
       return times + writePart(part, style);
     })
     .join('');

@@ -1,11 +1,14 @@
 import * as fc from 'fast-check';
 
 import { SCIENTIFIC_KEYS, STANDARD_KEYS } from '@/constants/keypads';
+import { printTree } from '@/lib/calculator';
 import { EMPTY_EDITOR, pressKey, preview } from '@/lib/calculator/editor';
 import { writePieces } from '@/lib/calculator/pieces';
+import { pasteText } from '@/lib/calculator/typed-text';
 import { PLAIN_STYLE } from '@/lib/decimal';
 
-import { DEFAULTS } from './helpers';
+import { anyTree } from './arbitraries';
+import { calc, DEFAULTS } from './helpers';
 
 const pressAll = (keys, from = EMPTY_EDITOR) => keys.reduce((editor, key) => pressKey(editor, key, DEFAULTS), from);
 const keyIn = (keys) => pressAll(keys.match(/[a-z]+\(|[√∛]\(|root|backspace|\S/g));
@@ -20,6 +23,7 @@ test.each([
   ['2= 7=', '7'],
   ['2E−3=', '0.002'],
   ['2e−3=', '2.4365636569'],
+  ['2E−(3=', '0.002'],
   ['32 root 5=', '2'],
   ['2 sin( backspace 3=', '23'],
   ['cos(1E−150)= −1= ×1E300=', 'too-complex'],
@@ -45,4 +49,26 @@ test('random keys never throw, and = gives what the preview showed', () => {
       if (result) expect(preview(editor.pieces, DEFAULTS).text).toBe(result.text);
     }),
   );
+});
+
+test('pasted text gives what the same text gives in the terminal', () => {
+  fc.assert(
+    fc.property(anyTree.map(printTree), (text) => {
+      const { result, error } = pressAll(['='], pasteText(EMPTY_EDITOR, text, DEFAULTS));
+      expect([text, result?.text ?? error.cause]).toEqual([text, calc(text)]);
+    }),
+  );
+});
+
+test.each(['12 apples', '34'])('pasting %s after 12 changes nothing and says why', (text) => {
+  expect(pasteText(keyIn('12'), text, DEFAULTS)).toMatchObject({ pieces: ['1', '2'], error: { cause: 'unreadable' } });
+});
+
+test.each([
+  ['3×', '(1+2)', '9'],
+  ['100+', '(10%)', '100.1'],
+  ['2', '+5', '7'],
+  ['2', '√9+1', '7'],
+])('%s, then pasting %s, gives %s', (keys, text, expected) => {
+  expect(pressAll(['='], pasteText(keyIn(keys), text, DEFAULTS)).result.text).toBe(expected);
 });
