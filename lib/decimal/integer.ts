@@ -54,6 +54,12 @@ export function shift(n: Integer, by: number): Integer {
   );
 }
 
+/** The next term of a series: a × b / 2^bits, rounded down, then over `divisor` > 0, rounded toward 0. */
+export function seriesTerm(a: Integer, b: Integer, bits: number, divisor: number): Integer {
+  const product = ((a as Wrapped).value * (b as Wrapped).value) >> (COUNTS[bits] ?? BigInt(bits));
+  return bigInt(product / (COUNTS[divisor] ?? BigInt(divisor)));
+}
+
 const POWERS_OF_TWO = COUNTS.map((count) => 1n << count);
 const PAST_TABLE = 1n << 511n;
 const HALVINGS = [32_768, 16_384, 8192, 4096, 2048, 1024, 512, 256].map((bits) => ({

@@ -5,7 +5,7 @@
  * fewer than 2^12 terms; the guard bits cover that, and whatever undoing the argument reduction
  * multiplies it by. Dropping the guard bits costs the other unit.
  */
-import { bitLength, INT_1, shift, signOf, type Integer } from '@/lib/decimal/integer';
+import { bitLength, INT_1, seriesTerm, shift, signOf, type Integer } from '@/lib/decimal/integer';
 
 import { productCost, type Budget } from './budget';
 
@@ -22,7 +22,7 @@ export function expSeries(x: Integer, scale: number, budget: Budget): Integer {
   let sum = shift(INT_1, bits).add(small);
   for (let k = 2, term = small; signOf(term) !== 0; k++) {
     budget.spend(cost);
-    term = shift(term.multiply(small), -bits).divide(k);
+    term = seriesTerm(term, small, bits, k);
     sum = sum.add(term);
   }
   budget.spend(cost * halvings);
@@ -40,10 +40,10 @@ export function sinSeries(x: Integer, scale: number, budget: Budget): Integer {
   const cost = productCost(length + guard);
   let sum = shift(x, guard);
   for (let i = 0; i < thirds; i++) sum = sum.divide(3);
-  const square = shift(sum.square(), -bits);
+  const ratio = shift(sum.square(), -bits).negate();
   for (let k = 2, term = sum; signOf(term) !== 0; k += 2) {
     budget.spend(cost);
-    term = shift(term.multiply(square), -bits).divide(-k * (k + 1));
+    term = seriesTerm(term, ratio, bits, k * (k + 1));
     sum = sum.add(term);
   }
   budget.spend(2 * cost * thirds);
