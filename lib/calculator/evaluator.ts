@@ -16,9 +16,7 @@ import type { FunctionName, Operator, PostfixSign, RootSign } from './tokens';
 import type { Tree } from './tree';
 
 const HUNDREDTH = Decimal.from('0.01');
-const HALF = Decimal.from('1/2');
-const THIRD = Decimal.from('1/3');
-const TWO = Decimal.from(2);
+const { TWO, HALF, THIRD } = Decimal;
 const THREE = Decimal.from(3);
 
 const BINARY: Record<Operator, (left: Real, right: Real, pass: Pass) => Real> = {

@@ -43,7 +43,9 @@ export function splitLiteral(text: string): { digits: string; exponent: number }
 export class Decimal {
   static readonly ZERO = new Decimal(INT_0, INT_1);
   static readonly ONE = new Decimal(INT_1, INT_1);
-  static readonly HUNDRED = new Decimal(integer(100), INT_1);
+  static readonly TWO = Decimal.from(2);
+  static readonly HALF = Decimal.from('1/2');
+  static readonly THIRD = Decimal.from('1/3');
 
   constructor(
     readonly num: Integer,

@@ -9,10 +9,7 @@ import { MAX_BITS, type Pass } from './pass';
 import { fractionPower } from './power';
 import { add, decideSign, divide, isExactZero, multiply, nearestInteger, subtract, toBall, type Real } from './real';
 
-const { ONE } = Decimal;
-const TWO = Decimal.from(2);
-const HALF = Decimal.from('1/2');
-const THIRD = Decimal.from('1/3');
+const { ONE, TWO, HALF, THIRD } = Decimal;
 const RIGHT_ANGLE = Decimal.from(90);
 
 const quarterTurn = (pass: Pass, bits = pass.bits) => pi(bits, pass.budget).timesPowerOfTwo(-1);
