@@ -1,0 +1,87 @@
+import * as fc from 'fast-check';
+
+import { Decimal } from '@/lib/decimal';
+import { readDuration } from '@/lib/tools/read-duration';
+import { spanBetween, toDuration, toHoursMinutes } from '@/lib/tools/time';
+
+const d = Decimal.from;
+const read = (text, decimalMark = '.') => {
+  const reading = readDuration(text, { decimalMark });
+  return reading.ok ? reading.value.toString() : reading.message;
+};
+
+test.each([
+  '1:30',
+  ' 01 : 30 ',
+  '1:30:00',
+  '1:30 h',
+  '+1:30',
+  '1h30',
+  '1H 30M',
+  '1 hour, 30 minutes',
+  '90 min',
+  '5,400s',
+  '1.5',
+  '1,5 hrs',
+  '１：３０',
+  '١:٣٠',
+  '\u200e1:30',
+])('%j is an hour and a half', (text) => expect(read(text)).toBe('1.5'));
+
+test.each([
+  ['-0:45', '-0.75'],
+  ['− 1h 30m', '-1.5'],
+  [':45', '0.75'],
+  ['1,200:30', '1200.5'],
+  ['0:00:01', '1/3600'],
+  ['1:60', 'Minutes must be below 60'],
+  ['1h75', 'Minutes must be below 60'],
+  ['1:00:60', 'Seconds must be below 60'],
+  ['1.5:30', 'Hours must be whole when minutes follow'],
+  ['1.2.3h', '“1.2.3” is not a number that can be used'],
+  ['1'.repeat(101), 'Too long: over 100 characters'],
+])('%j reads as %s', (text, expected) => expect(read(text)).toBe(expected));
+
+test.each(['', '-', 'h', '1:', '1:2:3:4', '1:-30', '30m 1h', '--1', 'soon', '1:300', '1:30 pm'])(
+  '%j is refused',
+  (text) => expect(read(text)).toMatch(/^Enter a duration/),
+);
+
+test('the locale decides an ambiguous mark', () =>
+  expect([read('1,200'), read('1,200', ',')]).toEqual(['1200', '1.2']));
+
+test.each([
+  ['1.999', '2:00', true],
+  ['7.75', '7:45', false],
+  ['49.5', '49:30', false],
+  ['-0.5', '-0:30', false],
+  ['-0.001', '0:00', true],
+  ['1/120', '0:01', true],
+])('%s h is %s', (hours, text, rounded) => expect(toHoursMinutes(d(hours))).toEqual({ text, rounded }));
+
+test('seconds show only where there are some, and never as 60', () => {
+  expect(['1.5', '1.51', '1.99999'].map((hours) => toDuration(d(hours)))).toEqual([
+    { text: '1:30', rounded: false },
+    { text: '1:30:36', rounded: false },
+    { text: '2:00:00', rounded: true },
+  ]);
+});
+
+test('a written duration reads back as itself', () => {
+  fc.assert(
+    fc.property(fc.bigInt(-(10n ** 20n), 10n ** 20n), (seconds) => {
+      const hours = d(`${seconds}/3600`);
+      expect(read(toDuration(hours).text)).toBe(hours.toString());
+    }),
+  );
+});
+
+test.each([
+  [[9, 0], [17, 30], '8.5', false],
+  [[22, 0], [6, 15], '8.25', true],
+  [[0, 1], [0, 0], '1439/60', true],
+  [[8, 0], [8, 0], '0', false],
+])('from %j to %j', (start, end, hours, crossesMidnight) => {
+  const span = spanBetween(new Date(2027, 0, 9, ...start, 40), new Date(2020, 5, 1, ...end));
+  expect([span.hours.toString(), span.crossesMidnight]).toEqual([hours, crossesMidnight]);
+});
