@@ -19,4 +19,16 @@ module.exports = defineConfig([
   { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results'] },
   expo,
   ...layering,
+  {
+    ignores: ['store/create-store.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='zustand']",
+          message: 'Use createStore, so that "Delete all data" resets the store.',
+        },
+      ],
+    },
+  },
 ]);

@@ -13,6 +13,12 @@ export default defineConfig({
     command: 'npx expo export --platform web && npx tsx scripts/serve-web.ts',
     url: baseURL,
     timeout: 600_000,
-    env: { PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      PORT,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_PUBLIC_RATES_URL: `${baseURL}/rates.xml`,
+    },
   },
 });

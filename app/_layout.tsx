@@ -1,26 +1,26 @@
-import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
 
-void SplashScreen.preventAutoHideAsync();
+import { useLaunch } from '@/components/use-launch';
+import { PaletteContext } from '@/components/use-look';
+import { paletteOf } from '@/constants/themes';
+import { useThemeId } from '@/store/premium';
 
 export default function AppLayout() {
-  const [hasFonts, fontError] = useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
-  const isReady = hasFonts || fontError !== null;
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
+  const isReady = useLaunch();
+  const palette = paletteOf(useThemeId(), useColorScheme() === 'dark' ? 'dark' : 'light');
   if (!isReady) return null;
   return (
-    <>
+    <PaletteContext value={palette}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, title: 'Calculator Pay Tracker' }} />
-    </>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          title: 'Calculator Pay Tracker',
+          contentStyle: { backgroundColor: palette.page },
+        }}
+      />
+    </PaletteContext>
   );
 }

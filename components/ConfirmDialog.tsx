@@ -1,56 +1,30 @@
-import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
-
-import { CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
-
-import { useLook } from './use-look';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
+import { Txt } from './Txt';
 
 interface Props {
   question: string;
+  detail: string;
   action: string;
-  onAnswer: (confirmed: boolean) => void;
+  onConfirm: () => void;
+  /** Called for either answer. */
+  onClose: () => void;
 }
 
-/** Asks before something is destroyed. `Alert.alert` does nothing on web. */
-export function ConfirmDialog({ question, action, onAnswer }: Props) {
-  const [styles, palette] = useLook(paint);
+/** Asks before something is destroyed. */
+export function ConfirmDialog({ question, detail, action, onConfirm, onClose }: Props) {
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
   return (
-    <Modal transparent aria-label={question} onRequestClose={() => onAnswer(false)}>
-      <View style={styles.scrim}>
-        <View style={styles.card}>
-          <Text style={styles.text}>{question}</Text>
-          <View style={styles.answers}>
-            {[false, true].map((confirmed) => (
-              <Pressable
-                key={String(confirmed)}
-                role="button"
-                onPress={() => onAnswer(confirmed)}
-                style={({ pressed }) => [styles.answer, pressed && styles.pressed]}
-              >
-                <Text style={[styles.text, confirmed && { color: palette.error }]}>
-                  {confirmed ? action : 'Cancel'}
-                </Text>
-              </Pressable>
-            ))}
-          </View>
-        </View>
-      </View>
-    </Modal>
+    <Dialog title={question} onClose={onClose}>
+      <Txt tone="textSoft">{detail}</Txt>
+      <ButtonRow>
+        <Button kind="soft" label="Cancel" onPress={onClose} />
+        <Button kind="danger" label={action} onPress={confirm} />
+      </ButtonRow>
+    </Dialog>
   );
 }
-
-const paint = (palette: Palette) =>
-  StyleSheet.create({
-    scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl, backgroundColor: '#00000099' },
-    card: {
-      width: '100%',
-      maxWidth: 400,
-      gap: SPACE.l,
-      padding: SPACE.xl,
-      borderRadius: CORNER.card,
-      backgroundColor: palette.card,
-    },
-    text: { color: palette.text, fontFamily: TYPEFACE.medium, fontSize: 16 },
-    answers: { flexDirection: 'row', justifyContent: 'flex-end', flexWrap: 'wrap' },
-    answer: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.l },
-    pressed: { opacity: 0.6 },
-  });

@@ -1,59 +1,70 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTENT_WIDTH, CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
+import { CONTENT_WIDTH, CORNER, SPACE, type Palette } from '@/constants/tokens';
 
-import { IconButton } from './IconButton';
+import { Header } from './Header';
 import { useLook } from './use-look';
 
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+interface Props {
+  /** Without one there is no header. */
+  title?: string;
+  /** An `IconButton` at the end of the header. */
+  action?: ReactNode;
+  /** A tab has no way back, and the tab bar keeps it clear of the home bar. */
+  isTab?: boolean;
+  /** False for a screen that fills the page or has a list of its own. */
+  scrolls?: boolean;
+  /** Pull down to refresh. Web has no such gesture, so offer a button too. */
+  refresh?: { refreshing: boolean; onRefresh: () => void };
+  children?: ReactNode;
+}
 
-/** The page around every screen. With a title it has a header and a way back. */
-export function Frame({ title, action, children }: { title?: string; action?: ReactNode; children: ReactNode }) {
+/** The page around every screen: header, safe areas, keyboard avoidance and scrolling. */
+export function Frame({ title, action, isTab, scrolls = true, refresh, children }: Props) {
   const [styles, palette] = useLook(paint);
+  const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <SafeAreaView style={styles.page}>
-      {title && (
-        <View style={styles.header}>
-          <IconButton
-            icon="chevron-back"
-            spoken="Back"
-            color={palette.text}
-            fill={palette.accentTint}
-            onPress={goBack}
-          />
-          <View style={styles.heading}>
-            <View style={styles.dot} />
-            <Text role="heading" style={styles.title}>
-              {title}
-            </Text>
-          </View>
-          <View style={styles.action}>{action}</View>
-        </View>
-      )}
-      <View role="main" style={styles.content}>
-        {children}
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+      <View style={[styles.disc, styles.upperDisc]} />
+      <View style={[styles.disc, styles.lowerDisc]} />
+      <View style={[{ paddingTop: top }, !!title && styles.bar]}>
+        {!!title && <Header title={title} hasBack={!isTab} action={action} />}
       </View>
-    </SafeAreaView>
+      <View role="main" style={[styles.fill, !isTab && { paddingBottom: bottom }]}>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            refreshControl={
+              refresh && <RefreshControl {...refresh} tintColor={palette.accent} colors={[palette.accent]} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const paint = (palette: Palette) =>
   StyleSheet.create({
-    page: { flex: 1, backgroundColor: palette.page },
-    header: {
-      flexDirection: 'row',
-      paddingHorizontal: SPACE.l,
-      paddingVertical: SPACE.s,
-      borderBottomWidth: 2,
-      borderColor: palette.accentTint,
-      backgroundColor: palette.bar,
+    page: { flex: 1, overflow: 'hidden', backgroundColor: palette.page },
+    disc: { position: 'absolute', borderRadius: CORNER.round, backgroundColor: `${palette.accent}0C` },
+    upperDisc: { top: -60, right: 0, width: 220, height: 220 },
+    lowerDisc: { top: 150, left: -80, width: 180, height: 180 },
+    bar: { borderBottomWidth: 2, borderColor: palette.accentTint, backgroundColor: palette.bar },
+    fill: { flex: 1 },
+    content: {
+      flexGrow: 1,
+      width: '100%',
+      maxWidth: CONTENT_WIDTH,
+      alignSelf: 'center',
+      padding: SPACE.l,
+      gap: SPACE.m,
     },
-    heading: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
-    dot: { width: 10, height: 10, borderRadius: CORNER.round, backgroundColor: palette.accent },
-    title: { color: palette.text, fontFamily: TYPEFACE.bold, fontSize: 18 },
-    action: { minWidth: TOUCH_TARGET },
-    content: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', padding: SPACE.l, gap: SPACE.m },
   });

@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { CORNER, TOUCH_TARGET } from '@/constants/tokens';
+import { CORNER, PRESSED, TOUCH_TARGET } from '@/constants/tokens';
+import type { IconName } from '@/constants/tools';
 
 interface Props {
-  icon: keyof typeof Ionicons.glyphMap;
+  icon: IconName;
   spoken: string;
   color: string;
   fill?: string;
@@ -17,9 +18,9 @@ export function IconButton({ icon, spoken, color, fill, onPress }: Props) {
       role="button"
       aria-label={spoken}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, { backgroundColor: fill, opacity: pressed ? 0.6 : 1 }]}
+      style={({ pressed }) => [styles.button, { backgroundColor: fill }, pressed && PRESSED]}
     >
-      <Ionicons name={icon} size={22} color={color} />
+      <Ionicons aria-hidden name={icon} size={22} color={color} />
     </Pressable>
   );
 }
@@ -28,7 +29,7 @@ const styles = StyleSheet.create({
   button: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    borderRadius: CORNER.key,
+    borderRadius: CORNER.field,
     alignItems: 'center',
     justifyContent: 'center',
   },

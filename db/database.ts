@@ -21,3 +21,24 @@ export function withDatabase<T>(job: (db: SQLiteDatabase) => Promise<T>): Promis
   queue = done.catch(() => undefined);
   return done;
 }
+
+/** All of `job` is stored, or none of it. */
+export function inTransaction<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
+  return withDatabase(async (db) => {
+    let result!: T;
+    await db.withTransactionAsync(async () => {
+      result = await job(db);
+    });
+    return result;
+  });
+}
+
+/** Empties every table there is, so that a later one cannot be missed, and leaves no trace in the file. */
+export async function wipeDatabase(): Promise<void> {
+  await inTransaction(async (db) => {
+    const tables = await db.getAllAsync<{ name: string }>("SELECT name FROM sqlite_master WHERE type = 'table'");
+    await db.execAsync('PRAGMA secure_delete = ON; PRAGMA defer_foreign_keys = ON;');
+    for (const { name } of tables) await db.execAsync(`DELETE FROM "${name}"`);
+  });
+  await withDatabase((db) => db.execAsync('VACUUM'));
+}

@@ -1,7 +1,9 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 import type { KeptValue } from '@/lib/calculator';
 import type { ResultPiece } from '@/lib/calculator/pieces';
 
-import { withDatabase } from './database';
+import { inTransaction, withDatabase } from './database';
 
 export const HISTORY_LIMIT = 1000;
 
@@ -20,7 +22,7 @@ type Row = Omit<HistoryEntry, 'result'> & { result: string; rounded: number; val
 export async function selectHistory(): Promise<HistoryEntry[]> {
   const rows = await withDatabase((db) =>
     db.getAllAsync<Row>(
-      'SELECT id, expression, result, rounded, value, mode, createdAt FROM history ORDER BY position DESC',
+      'SELECT id, expression, result, rounded, value, mode, createdAt FROM history ORDER BY createdAt DESC, position DESC',
     ),
   );
   return rows.map(({ result, rounded, value, ...entry }) => ({
@@ -29,21 +31,21 @@ export async function selectHistory(): Promise<HistoryEntry[]> {
   }));
 }
 
-export function insertHistory({ id, expression, result, mode, createdAt }: HistoryEntry): Promise<void> {
-  const values = [id, expression, result.text, Number(result.rounded), JSON.stringify(result.value), mode, createdAt];
-  return withDatabase((db) =>
-    db.withTransactionAsync(async () => {
-      await db.runAsync(
-        'INSERT INTO history (id, expression, result, rounded, value, mode, createdAt) VALUES (?, ?, ?, ?, ?, ?, ?)',
-        values,
-      );
-      await db.runAsync(
-        'DELETE FROM history WHERE position <= (SELECT position FROM history ORDER BY position DESC LIMIT 1 OFFSET ?)',
-        HISTORY_LIMIT,
-      );
-    }),
+/** Call it inside a transaction, so that the cap always holds. */
+export async function addHistory(db: SQLiteDatabase, entry: HistoryEntry): Promise<void> {
+  const { id, expression, result, mode, createdAt } = entry;
+  await db.runAsync(
+    'INSERT INTO history (id, expression, result, rounded, value, mode, createdAt) VALUES (?, ?, ?, ?, ?, ?, ?)',
+    [id, expression, result.text, Number(result.rounded), JSON.stringify(result.value), mode, createdAt],
+  );
+  await db.runAsync(
+    `DELETE FROM history WHERE position IN
+       (SELECT position FROM history WHERE id != ? ORDER BY createdAt DESC, position DESC LIMIT -1 OFFSET ?)`,
+    [id, HISTORY_LIMIT - 1],
   );
 }
+
+export const insertHistory = (entry: HistoryEntry) => inTransaction((db) => addHistory(db, entry));
 
 export const deleteHistoryEntry = (id: string) =>
   withDatabase((db) => db.runAsync('DELETE FROM history WHERE id = ?', id));

@@ -10,4 +10,5 @@ export const MIGRATIONS = [
      mode TEXT NOT NULL,
      createdAt TEXT NOT NULL
    );`,
+  `CREATE TABLE records (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
 ];

@@ -1,7 +1,10 @@
-import { selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-export function feelKeyPress(): void {
-  // A phone with no motor still takes the key.
-  if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
+function feel(effect: () => Promise<void>): void {
+  // A phone with no motor still takes the press.
+  if (Platform.OS !== 'web') effect().catch(() => undefined);
 }
+
+export const feelKeyPress = () => feel(selectionAsync);
+export const feelSuccess = () => feel(() => notificationAsync(NotificationFeedbackType.Success));

@@ -11,3 +11,5 @@ export const deviceNumberStyle: NumberStyle = {
   decimalMark: locale.decimalSeparator ?? usual.decimalMark,
   groupMark: locale.digitGroupingSeparator ?? usual.groupMark,
 };
+
+export const deviceLanguage = locale.languageTag;

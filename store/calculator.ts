@@ -1,29 +1,23 @@
-import { create } from 'zustand';
-
-import type { CalcSettings } from '@/lib/calculator';
 import { EMPTY_EDITOR, insertResult, pressKey, type Editor, type Key } from '@/lib/calculator/editor';
 import { writePieces, type ResultPiece } from '@/lib/calculator/pieces';
 import { pasteText } from '@/lib/calculator/typed-text';
 import { PLAIN_STYLE } from '@/lib/decimal';
 import { deviceNumberStyle } from '@/services/locale';
 
+import { createStore } from './create-store';
 import { recordCalculation } from './history';
+import { changeSettings, useSettings } from './settings';
 
 interface CalculatorState {
   editor: Editor;
-  settings: CalcSettings;
   scientific: boolean;
 }
 
-export const useCalculator = create<CalculatorState>(() => ({
-  editor: EMPTY_EDITOR,
-  settings: { angle: 'deg', decimals: 10 },
-  scientific: false,
-}));
+export const useCalculator = createStore<CalculatorState>({ editor: EMPTY_EDITOR, scientific: false });
 
 export function press(key: Key): void {
-  const { editor: before, settings, scientific } = useCalculator.getState();
-  const editor = pressKey(before, key, settings);
+  const { editor: before, scientific } = useCalculator.getState();
+  const editor = pressKey(before, key, useSettings.getState());
   useCalculator.setState({ editor });
   if (editor.result && !before.result) {
     const mode = scientific ? 'scientific' : 'standard';
@@ -39,9 +33,4 @@ export const reuseResult = (result: ResultPiece) =>
 
 export const toggleMode = () => useCalculator.setState(({ scientific }) => ({ scientific: !scientific }));
 
-export const toggleAngle = () =>
-  useCalculator.setState(({ editor, settings }) => ({
-    settings: { ...settings, angle: settings.angle === 'deg' ? 'rad' : 'deg' },
-    // An error such as tan(90) may not hold in the other unit.
-    editor: { ...editor, error: undefined },
-  }));
+export const toggleAngle = () => changeSettings({ angle: useSettings.getState().angle === 'deg' ? 'rad' : 'deg' });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 
 import { deleteAllHistory, deleteHistoryEntry, insertHistory, selectHistory, type HistoryEntry } from '@/db/history';
+
+import { createStore } from './create-store';
 
 interface HistoryState {
   /** Undefined until the History screen has read them. */
@@ -10,7 +11,7 @@ interface HistoryState {
   problem?: string;
 }
 
-export const useHistory = create<HistoryState>(() => ({}));
+export const useHistory = createStore<HistoryState>({});
 
 async function tryStorage(problem: string, job: () => Promise<unknown>): Promise<void> {
   try {

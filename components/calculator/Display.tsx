@@ -12,13 +12,15 @@ import { openBrackets, writePieces, writeShown } from '@/lib/calculator/pieces';
 import { deviceNumberStyle } from '@/services/locale';
 import { toggleAngle, toggleMode, useCalculator } from '@/store/calculator';
 import { useHistory } from '@/store/history';
+import { useSettings } from '@/store/settings';
 
 /** The widest figure of the typeface, as a share of the font size. */
 const FIGURE_WIDTH = 0.66;
 
 export function Display() {
   const [styles, palette] = useLook(paint);
-  const { editor, settings, scientific } = useCalculator();
+  const { editor, scientific } = useCalculator();
+  const settings = useSettings();
   const problem = useHistory((state) => state.problem);
   const [room, setRoom] = useState({ width: 240, height: 40 });
   const scroller = useRef<ScrollViewInstance>(null);

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { goBack } from '@/components/Frame';
+import { goBack } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { useLook } from '@/components/use-look';
 import { CORNER, SPACE, TYPEFACE, type Palette } from '@/constants/tokens';

@@ -6,7 +6,7 @@ import { Frame } from '@/components/Frame';
 export default function CalculatorRoute() {
   useKeyboard();
   return (
-    <Frame>
+    <Frame isTab scrolls={false}>
       <Display />
       <Keypad />
     </Frame>

@@ -1,0 +1,23 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { CORNER, SPACE, type Palette } from '@/constants/tokens';
+
+import { useLook } from './use-look';
+
+export function Card({ style, ...rest }: ViewProps) {
+  const [styles] = useLook(paintCard);
+  return <View {...rest} style={[styles.card, style]} />;
+}
+
+/** Also for a card that is pressed as a whole. */
+export const paintCard = (palette: Palette) =>
+  StyleSheet.create({
+    card: {
+      gap: SPACE.m,
+      padding: SPACE.l,
+      borderRadius: CORNER.key,
+      borderWidth: 1,
+      borderColor: palette.hairline,
+      backgroundColor: palette.card,
+    },
+  });

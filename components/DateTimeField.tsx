@@ -1,0 +1,54 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { getCalendars } from 'expo-localization';
+import { Platform, Pressable, Text } from 'react-native';
+
+import { PRESSED } from '@/constants/tokens';
+import { deviceLanguage } from '@/services/locale';
+
+import type { DateTimeFieldProps } from './date-time-field';
+import { FieldBox, paintField } from './FieldBox';
+import { useLook } from './use-look';
+
+/** The platform's own picker. */
+export function DateTimeField({ mode, value, onChange, disabled, ...box }: DateTimeFieldProps) {
+  const [styles, palette] = useLook(paintField);
+  // No zone changed its clocks on this day, so every time exists on it.
+  const date = parseISO(mode === 'date' ? `${value}T12:00` : `2001-01-10T${value}`);
+  const onValueChange = (_: unknown, picked: Date) =>
+    onChange(lightFormat(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+
+  if (Platform.OS === 'ios') {
+    return (
+      <FieldBox {...box}>
+        <DateTimePicker
+          {...{ mode, disabled, onValueChange }}
+          value={date}
+          display="compact"
+          accentColor={palette.accent}
+          accessibilityLabel={box.label}
+        />
+      </FieldBox>
+    );
+  }
+
+  const is24Hour = getCalendars()[0].uses24hourClock ?? true;
+  const shown =
+    mode === 'date'
+      ? date.toLocaleDateString(deviceLanguage, { dateStyle: 'medium' })
+      : lightFormat(date, is24Hour ? 'HH:mm' : 'h:mm a');
+  return (
+    <FieldBox {...box}>
+      <Pressable
+        role="button"
+        aria-label={`${box.label}: ${shown}`}
+        disabled={disabled}
+        onPress={() => DateTimePickerAndroid.open({ mode, value: date, is24Hour, onValueChange })}
+        style={({ pressed }) => [styles.opener, pressed && PRESSED]}
+      >
+        <Text style={styles.chosen}>{shown}</Text>
+      </Pressable>
+    </FieldBox>
+  );
+}

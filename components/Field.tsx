@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { FieldBox, paintField, type FieldBoxProps } from './FieldBox';
+import { Txt } from './Txt';
+import { useLook } from './use-look';
+
+export interface FieldProps extends FieldBoxProps, Omit<TextInputProps, 'style'> {
+  /** Shown after the text, such as % or a currency code. */
+  unit?: string;
+  /** A button at the end of the box. */
+  children?: ReactNode;
+}
+
+export function Field({ label, error, hint, style, unit, children, ...input }: FieldProps) {
+  const [styles, palette] = useLook(paintField);
+  return (
+    <FieldBox {...{ label, error, hint, style }}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={palette.textFaint}
+        cursorColor={palette.accent}
+        {...input}
+        style={styles.input}
+      />
+      {!!unit && (
+        <Txt tone="textSoft" style={styles.unit}>
+          {unit}
+        </Txt>
+      )}
+      {children}
+    </FieldBox>
+  );
+}

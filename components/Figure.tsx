@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { StyleSheet, Text, View, type TextProps } from 'react-native';
+
+import { TYPEFACE } from '@/constants/tokens';
+
+/** The widest digit of the typeface, as a share of the font size. */
+const DIGIT_WIDTH = 0.66;
+const SMALLEST = 13;
+
+interface Props extends TextProps {
+  children: string;
+  largest: number;
+}
+
+/** A large figure that shrinks to fit its line. Below a legible size it wraps, so that no digit is cut. */
+export function Figure({ children, largest, style, ...text }: Props) {
+  const [width, setWidth] = useState(240);
+  const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, children.length)));
+  return (
+    <View style={styles.room} onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}>
+      <Text
+        {...text}
+        allowFontScaling={false}
+        style={[styles.figure, style, { fontSize: Math.max(SMALLEST, Math.min(largest, fitting)) }]}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ room: { alignSelf: 'stretch' }, figure: { fontFamily: TYPEFACE.bold } });

@@ -1,0 +1,36 @@
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { recheckPremium } from '@/store/premium';
+import { loadPreferences } from '@/store/startup';
+
+const RECHECK_MS = 30_000;
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Keeps the splash screen up until the typeface and the settings are read, then watches for premium to lapse. */
+export function useLaunch(): boolean {
+  const [hasFonts, fontError] = useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
+  const [hasPreferences, setHasPreferences] = useState(false);
+  const isReady = hasPreferences && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void loadPreferences().then(() => setHasPreferences(true));
+    const timer = setInterval(recheckPremium, RECHECK_MS);
+    const subscription = AppState.addEventListener('change', recheckPremium);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return isReady;
+}

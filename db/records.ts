@@ -1,0 +1,22 @@
+/** Single values, such as the settings, stored as JSON under a name. */
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { withDatabase } from './database';
+
+async function select<T>(db: SQLiteDatabase, name: string): Promise<T | undefined> {
+  const row = await db.getFirstAsync<{ value: string }>('SELECT value FROM records WHERE name = ?', name);
+  return row ? (JSON.parse(row.value) as T) : undefined;
+}
+
+export const readRecord = <T>(name: string) => withDatabase((db) => select<T>(db, name));
+
+/** Reads, changes and writes with no other job in between. Returns what was written. */
+export function updateRecord<T>(name: string, change: (stored: T | undefined) => T): Promise<T> {
+  return withDatabase(async (db) => {
+    const value = change(await select<T>(db, name));
+    await db.runAsync('INSERT OR REPLACE INTO records (name, value) VALUES (?, ?)', [name, JSON.stringify(value)]);
+    return value;
+  });
+}
+
+export const writeRecord = <T>(name: string, value: T) => updateRecord(name, () => value);

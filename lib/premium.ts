@@ -1,0 +1,39 @@
+import { addHours } from 'date-fns/addHours';
+import { addYears } from 'date-fns/addYears';
+
+export type PurchaseKind = 'trial' | 'yearly' | 'lifetime';
+
+export interface Entitlement {
+  /** As of `checkedAt`. Ask `isPremium` for any other moment. */
+  premium: boolean;
+  kind: PurchaseKind | 'none';
+  expiresAt: string | null;
+  checkedAt: string;
+}
+
+const TRIAL_HOURS = 72;
+
+export function isPremium({ kind, expiresAt }: Pick<Entitlement, 'kind' | 'expiresAt'>, now: Date): boolean {
+  return kind === 'lifetime' || (expiresAt !== null && now < new Date(expiresAt));
+}
+
+/** What is owned, as it stands at `now`. */
+export function checked(owned: Pick<Entitlement, 'kind' | 'expiresAt'> | undefined, now: Date): Entitlement {
+  const { kind, expiresAt } = owned ?? { kind: 'none', expiresAt: null };
+  return { premium: isPremium({ kind, expiresAt }, now), kind, expiresAt, checkedAt: now.toISOString() };
+}
+
+/** The trial is for those who never had premium, and a lifetime owner needs nothing more. */
+export function kindsOnOffer({ kind }: Entitlement): PurchaseKind[] {
+  if (kind === 'lifetime') return [];
+  return kind === 'none' ? ['trial', 'yearly', 'lifetime'] : ['yearly', 'lifetime'];
+}
+
+/** Never shortens what is owned: a kind that is not on offer changes nothing, and a second year follows the first. */
+export function afterPurchase(owned: Entitlement, kind: PurchaseKind, now: Date): Entitlement {
+  if (!kindsOnOffer(owned).includes(kind)) return checked(owned, now);
+  if (kind === 'lifetime') return checked({ kind, expiresAt: null }, now);
+  const start = owned.kind === 'yearly' && owned.expiresAt && isPremium(owned, now) ? new Date(owned.expiresAt) : now;
+  const end = kind === 'trial' ? addHours(start, TRIAL_HOURS) : addYears(start, 1);
+  return checked({ kind, expiresAt: end.toISOString() }, now);
+}
