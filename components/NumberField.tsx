@@ -1,16 +1,31 @@
 import { readNumber } from '@/lib/calculator/read-number';
 import type { Decimal } from '@/lib/decimal';
+import type { Rule } from '@/lib/tools/rules';
 import { deviceNumberStyle } from '@/services/locale';
 
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { usePalette } from './use-look';
 
+export interface FieldReading {
+  value?: Decimal;
+  error?: string;
+}
+
+interface ReadAs {
+  percent?: boolean;
+  rule?: Rule;
+  /** For text that is more than one number, such as a duration. */
+  reader?: typeof readNumber;
+}
+
 /** A field's number, or its error. A blank field has neither. */
-export function readField(text: string, options?: { percent?: boolean }): { value?: Decimal; error?: string } {
+export function readField(text: string, { percent, rule, reader = readNumber }: ReadAs = {}): FieldReading {
   if (text.trim() === '') return {};
-  const read = readNumber(text, { decimalMark: deviceNumberStyle.decimalMark, ...options });
-  return read.ok ? { value: read.value } : { error: read.message };
+  const read = reader(text, { decimalMark: deviceNumberStyle.decimalMark, percent });
+  if (!read.ok) return { error: read.message };
+  const error = rule?.(read.value);
+  return error ? { error } : { value: read.value };
 }
 
 const MINUS = /^\s*[-−–]/;

@@ -13,3 +13,6 @@ export const deviceNumberStyle: NumberStyle = {
 };
 
 export const deviceLanguage = locale.languageTag;
+
+/** A browser names no currency. */
+export const deviceCurrency = locale.currencyCode ?? 'USD';
