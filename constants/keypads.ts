@@ -2,6 +2,15 @@ import type { Key } from '@/lib/calculator/editor';
 
 export type KeyTone = 'digit' | 'operator' | 'secondary' | 'equals' | 'clear';
 
+/** The fill and the text colour of each tone, as names in the palette. */
+export const KEY_COLORS = {
+  digit: ['card', 'text'],
+  operator: ['accentTint', 'accent'],
+  secondary: ['bar', 'textSoft'],
+  equals: ['accent', 'onAccent'],
+  clear: ['errorWash', 'error'],
+} as const satisfies Record<KeyTone, unknown>;
+
 export interface KeyFace {
   key: Key | 'shift';
   label: string;

@@ -29,4 +29,7 @@ export const THEMES = [
 
 export const FREE_THEME_ID = 1;
 
+/** The chosen theme stays stored through a lapse, so renewing brings it back. */
+export const themeInForce = (themeId: number, premium: boolean) => (premium ? themeId : FREE_THEME_ID);
+
 export const paletteOf = (themeId: number, scheme: Scheme): Palette => (THEMES[themeId - 1] ?? THEMES[0])[scheme];

@@ -1,4 +1,4 @@
-import { FREE_THEME_ID } from '@/constants/themes';
+import { themeInForce } from '@/constants/themes';
 import { isPremium, type Entitlement, type PurchaseKind } from '@/lib/premium';
 import { billing, BillingError, type Offer } from '@/services/billing';
 
@@ -21,12 +21,10 @@ export const usePremium = () => useEntitlement(isPremiumNow);
 /** Makes the screens look at the clock again, so that they see a lapse. */
 export const recheckPremium = () => useEntitlement.setState({});
 
-/** The chosen theme stays stored through a lapse, so renewing brings it back. */
-const inForce = (themeId: number, premium: boolean) => (premium ? themeId : FREE_THEME_ID);
 const chosenTheme = (settings: { themeId: number }) => settings.themeId;
 
-export const themeIdInForce = () => inForce(useSettings.getState().themeId, hasPremium());
-export const useThemeId = () => inForce(useSettings(chosenTheme), usePremium());
+export const themeIdInForce = () => themeInForce(useSettings.getState().themeId, hasPremium());
+export const useThemeId = () => themeInForce(useSettings(chosenTheme), usePremium());
 
 export async function loadEntitlement(): Promise<void> {
   useEntitlement.setState({ entitlement: await billing.getEntitlement() });

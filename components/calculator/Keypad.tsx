@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { useLook } from '@/components/use-look';
-import { SCIENTIFIC_KEYS, STANDARD_KEYS, type KeyFace } from '@/constants/keypads';
+import { KEY_COLORS, SCIENTIFIC_KEYS, STANDARD_KEYS, type KeyFace } from '@/constants/keypads';
 import { CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
 import { feelKeyPress } from '@/services/haptics';
 import { deviceNumberStyle } from '@/services/locale';
 import { press, useCalculator } from '@/store/calculator';
 
 export function Keypad() {
-  const [styles] = useLook(paint);
+  const [styles, palette] = useLook(paint);
   const scientific = useCalculator((state) => state.scientific);
   const [isShifted, setShifted] = useState(false);
   const rows = scientific ? [...SCIENTIFIC_KEYS, ...STANDARD_KEYS] : STANDARD_KEYS;
@@ -18,7 +18,8 @@ export function Keypad() {
   const renderKey = (plain: KeyFace) => {
     const { key, label, spoken, tone } = (isShifted && plain.shifted) || plain;
     const corner = plain.shifted && (isShifted ? plain : plain.shifted).label;
-    const { backgroundColor, color } = styles[key === 'shift' && isShifted ? 'equals' : tone];
+    const [fill, ink] = KEY_COLORS[key === 'shift' && isShifted ? 'equals' : tone];
+    const [backgroundColor, color] = [palette[fill], palette[ink]];
     const onPress = () => {
       feelKeyPress();
       setShifted(key === 'shift' && !isShifted);
@@ -85,9 +86,4 @@ const paint = (palette: Palette) =>
       fontSize: 10,
       color: palette.accent,
     },
-    digit: { backgroundColor: palette.card, color: palette.text },
-    operator: { backgroundColor: palette.accentTint, color: palette.accent },
-    secondary: { backgroundColor: palette.bar, color: palette.textSoft },
-    equals: { backgroundColor: palette.accent, color: palette.onAccent },
-    clear: { backgroundColor: palette.errorWash, color: palette.error },
   });
