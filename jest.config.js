@@ -3,9 +3,11 @@ module.exports = {
   testMatch: ['<rootDir>/tests/**/*.test.ts'],
   testTimeout: 60_000,
   transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  // Babel turns each EXPO_PUBLIC_ setting into an import from this folder.
+  transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    '^(expo-sqlite|expo-localization|expo-crypto)$': '<rootDir>/tests/support/$1',
+    '^(expo-sqlite|expo-localization|expo-crypto|expo-file-system)$': '<rootDir>/tests/support/$1',
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest/async-storage-mock',
   },
   setupFiles: ['<rootDir>/tests/support/seed.ts'],

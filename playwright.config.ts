@@ -3,12 +3,18 @@ import { execSync } from 'node:child_process';
 
 const PORT = process.env.WEB_PORT ?? '8391';
 const baseURL = `http://127.0.0.1:${PORT}`;
+const SOLVE_PORT = String(Number(PORT) + 1);
+const solveURL = `http://127.0.0.1:${SOLVE_PORT}`;
 const executablePath = execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  use: { baseURL, viewport: { width: 390, height: 844 }, launchOptions: { executablePath } },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath, args: ['--use-fake-device-for-media-stream'] },
+  },
   webServer: {
     command: 'npx expo export --platform web && npx tsx scripts/serve-web.ts',
     url: baseURL,
@@ -19,6 +25,7 @@ export default defineConfig({
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_RATES_URL: `${baseURL}/rates.xml`,
+      EXPO_PUBLIC_SOLVE_URL: solveURL,
     },
   },
 });

@@ -11,4 +11,16 @@ export const MIGRATIONS = [
      createdAt TEXT NOT NULL
    );`,
   `CREATE TABLE records (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+  `CREATE TABLE scans (
+     id TEXT PRIMARY KEY,
+     image TEXT NOT NULL,
+     imageThumb TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
+     status TEXT NOT NULL,
+     problemText TEXT,
+     steps TEXT,
+     answer TEXT,
+     failure TEXT
+   );
+   CREATE TABLE files (name TEXT PRIMARY KEY, dataUrl TEXT NOT NULL);`,
 ];

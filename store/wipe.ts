@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { wipeDatabase } from '@/db/database';
+import { deleteAllFiles } from '@/services/files';
 
 import { abandonWork, resetStores } from './create-store';
 import { loadPreferences } from './startup';
@@ -17,5 +18,5 @@ export async function deleteAllData(): Promise<void> {
   abandonWork();
   await wipeDatabase();
   resetStores();
-  await Promise.all([loadPreferences(), AsyncStorage.clear(), ...jobs.map((job) => job())]);
+  await Promise.all([loadPreferences(), AsyncStorage.clear(), deleteAllFiles(), ...jobs.map((job) => job())]);
 }

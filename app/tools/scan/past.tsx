@@ -1,0 +1,28 @@
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Frame } from '@/components/Frame';
+import { PremiumGate } from '@/components/PremiumGate';
+import { backToScanner } from '@/components/scan/ScanDetail';
+import { ScanRow } from '@/components/scan/ScanRow';
+import { StorageNotice } from '@/components/scan/StorageNotice';
+import { useScans } from '@/store/scans';
+
+export default function PastScansRoute() {
+  const scans = useScans((state) => state.scans);
+  return (
+    <PremiumGate>
+      <Frame title="Past scans" scrolls={false}>
+        <StorageNotice />
+        {scans?.length === 0 ? (
+          <EmptyState icon="scan-outline" title="No scans yet" hint="Each problem that you send is kept here.">
+            <Button label="Scan a problem" onPress={backToScanner} />
+          </EmptyState>
+        ) : (
+          <FlatList data={scans} renderItem={({ item }) => <ScanRow scan={item} />} />
+        )}
+      </Frame>
+    </PremiumGate>
+  );
+}

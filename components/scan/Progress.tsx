@@ -1,0 +1,20 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Txt } from '@/components/Txt';
+import { usePalette } from '@/components/use-look';
+
+export function Progress({ uploaded }: { uploaded: number }) {
+  const palette = usePalette();
+  const words = uploaded < 1 ? `Sending the photo… ${Math.floor(100 * uploaded)}%` : 'Solving…';
+  return (
+    <Card style={styles.row}>
+      <ActivityIndicator aria-label="Working" color={palette.accent} />
+      <Txt aria-live="polite" kind="strong" style={styles.words}>
+        {words}
+      </Txt>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, words: { flex: 1 } });
