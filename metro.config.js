@@ -1,10 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const feed = require('./constants/rates-feed.json');
 const relayRates = require('./scripts/relay-rates');
 
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly on web.
 config.resolver.assetExts.push('wasm');
-config.server.enhanceMiddleware = relayRates;
+config.server.enhanceMiddleware = relayRates(process.env.EXPO_PUBLIC_RATES_URL || feed.url);
 
 module.exports = config;

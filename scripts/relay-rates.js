@@ -1,11 +1,9 @@
 /** A browser may not read the ECB's feed from another origin, so the dev server passes it on. */
 const feed = require('../constants/rates-feed.json');
 
-async function relay(response) {
+async function relay(url, response) {
   try {
-    const reply = await fetch(process.env.EXPO_PUBLIC_RATES_URL || feed.url, {
-      signal: AbortSignal.timeout(feed.timeoutMs),
-    });
+    const reply = await fetch(url, { signal: AbortSignal.timeout(feed.timeoutMs) });
     const body = await reply.text();
     response.writeHead(reply.status, { 'Content-Type': 'text/plain; charset=utf-8', 'Cache-Control': 'no-store' });
     response.end(body);
@@ -15,5 +13,5 @@ async function relay(response) {
 }
 
 /** Wraps Metro's middleware. */
-module.exports = (metro) => (request, response, next) =>
-  request.url === feed.relayPath ? relay(response) : metro(request, response, next);
+module.exports = (url) => (metro) => (request, response, next) =>
+  request.url === feed.relayPath ? relay(url, response) : metro(request, response, next);

@@ -1,5 +1,8 @@
 /** When rates are fetched again, replaced and warned about. */
-import { differenceInCalendarDays, differenceInMinutes, hoursToMilliseconds, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { RateSet } from './rate-set';
 

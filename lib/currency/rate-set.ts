@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { Decimal } from '@/lib/decimal';
+import { roundMoney } from '@/lib/money';
 
 export const BASE = 'EUR';
 
@@ -35,5 +36,5 @@ export function crossRate(set: RateSet, from: string, to: string): Decimal | und
   return fromRate && toRate?.divide(fromRate);
 }
 
-/** Rounded once, to `places`. */
-export const exchange = (amount: Decimal, rate: Decimal, places: number) => amount.multiply(rate).round(places);
+/** Rounded once, to the minor unit of `to`. */
+export const exchange = (amount: Decimal, rate: Decimal, to: string) => roundMoney(amount.multiply(rate), to);

@@ -1,4 +1,5 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
 
 import { Decimal } from '@/lib/decimal';
 
@@ -88,4 +89,4 @@ export function planRepayment(loan: Loan): Repayment {
 }
 
 /** Counted from the start each time, so a short February does not move the later dates. */
-export const dueDate = (start: Date, number: number) => addMonths(start, number);
+export const dueDate = (startDay: string, number: number) => addMonths(parseISO(startDay), number);

@@ -10,10 +10,10 @@ export interface Span {
   crossesMidnight: boolean;
 }
 
-const minuteOfDay = (time: Date) => time.getHours() * 60 + time.getMinutes();
+const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
-/** From one clock reading forward to the next. Their dates are ignored, so no clock change counts. */
-export function spanBetween(start: Date, end: Date): Span {
+/** From one `HH:mm` forward to the next. They have no date, so no clock change counts. */
+export function spanBetween(start: string, end: string): Span {
   const minutes = minuteOfDay(end) - minuteOfDay(start);
   const crossesMidnight = minutes < 0;
   return { hours: Decimal.from(crossesMidnight ? minutes + MINUTES_IN_DAY : minutes).divide(SIXTY), crossesMidnight };

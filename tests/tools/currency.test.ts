@@ -50,13 +50,13 @@ describe('the feed', () => {
 
 describe('conversion', () => {
   test.each([
-    ['100', 'EUR', 'USD', 2, '108.75'],
-    ['108.75', 'USD', 'EUR', 2, '100'],
-    ['1000000', 'GBP', 'JPY', 0, '191071429'],
-    ['0.4', 'EUR', 'USD', 2, '0.44'],
-    ['12.34', 'CHF', 'CHF', 2, '12.34'],
-  ])('%s %s in %s', (amount, from, to, places, expected) => {
-    expect(exchange(Decimal.from(amount), crossRate(SET, from, to), places).toString()).toBe(expected);
+    ['100', 'EUR', 'USD', '108.75'],
+    ['108.75', 'USD', 'EUR', '100'],
+    ['1000000', 'GBP', 'JPY', '191071429'],
+    ['0.4', 'EUR', 'USD', '0.44'],
+    ['12.34', 'CHF', 'CHF', '12.34'],
+  ])('%s %s in %s', (amount, from, to, expected) => {
+    expect(exchange(Decimal.from(amount), crossRate(SET, from, to), to).toString()).toBe(expected);
   });
 
   test('has no rate for a currency outside the feed', () => {

@@ -85,7 +85,7 @@ test('the largest accepted loan builds no integer that Hermes would refuse', () 
 });
 
 test('payment k falls k months after the start', () => {
-  const dates = [1, 2, 3, 14].map((k) => format(dueDate(new Date(2026, 11, 31), k), 'yyyy-MM-dd'));
+  const dates = [1, 2, 3, 14].map((k) => format(dueDate('2026-12-31', k), 'yyyy-MM-dd'));
   expect(dates).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2028-02-29']);
 });
 

@@ -77,11 +77,11 @@ test('a written duration reads back as itself', () => {
 });
 
 test.each([
-  [[9, 0], [17, 30], '8.5', false],
-  [[22, 0], [6, 15], '8.25', true],
-  [[0, 1], [0, 0], '1439/60', true],
-  [[8, 0], [8, 0], '0', false],
+  ['09:00', '17:30', '8.5', false],
+  ['22:00', '06:15', '8.25', true],
+  ['00:01', '00:00', '1439/60', true],
+  ['08:00', '08:00', '0', false],
 ])('from %j to %j', (start, end, hours, crossesMidnight) => {
-  const span = spanBetween(new Date(2027, 0, 9, ...start, 40), new Date(2020, 5, 1, ...end));
+  const span = spanBetween(start, end);
   expect([span.hours.toString(), span.crossesMidnight]).toEqual([hours, crossesMidnight]);
 });

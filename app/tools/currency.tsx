@@ -1,0 +1,10 @@
+import { CurrencyPage } from '@/components/currency/CurrencyPage';
+import { PremiumGate } from '@/components/PremiumGate';
+
+export default function CurrencyScreen() {
+  return (
+    <PremiumGate>
+      <CurrencyPage />
+    </PremiumGate>
+  );
+}

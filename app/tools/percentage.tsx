@@ -1,0 +1,10 @@
+import { Frame } from '@/components/Frame';
+import { PercentageCalculator } from '@/components/percentage/PercentageCalculator';
+
+export default function PercentageScreen() {
+  return (
+    <Frame title="Percentage">
+      <PercentageCalculator />
+    </Frame>
+  );
+}

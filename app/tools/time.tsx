@@ -1,0 +1,10 @@
+import { Frame } from '@/components/Frame';
+import { TimeConverter } from '@/components/time/TimeConverter';
+
+export default function TimeScreen() {
+  return (
+    <Frame title="Time">
+      <TimeConverter />
+    </Frame>
+  );
+}

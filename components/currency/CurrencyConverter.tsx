@@ -1,0 +1,58 @@
+import { CURRENCY_NAMES } from '@/constants/currencies';
+import { describeRates } from '@/lib/currency/freshness';
+import { crossRate, currenciesOf, exchange, type RateSet } from '@/lib/currency/rate-set';
+import { notNegative } from '@/lib/tools/rules';
+import { useRates } from '@/store/rates';
+import { changeSettings, useSettings } from '@/store/settings';
+
+import { Card } from '../Card';
+import { NumberField } from '../NumberField';
+import { ResultCard } from '../ResultCard';
+import { NoResult } from '../tools/NoResult';
+import { PickerPair } from '../tools/PickerPair';
+import { equation, useFigures } from '../tools/use-figures';
+import { useNumber } from '../tools/use-number';
+import { Txt } from '../Txt';
+
+function choiceOf(code: string) {
+  const name = CURRENCY_NAMES[code];
+  return { value: code, label: name ? `${code} · ${name}` : code };
+}
+
+export function CurrencyConverter({ set, now }: { set: RateSet; now: Date }) {
+  const figures = useFigures();
+  const { lastFromCurrency: from, lastToCurrency: to } = useSettings();
+  const isFetching = useRates((rates) => rates.isFetching);
+  const amount = useNumber({ rule: notNegative });
+  const codes = currenciesOf(set);
+  const rate = crossRate(set, from, to);
+  const errorOf = (code: string) =>
+    codes.includes(code) ? undefined : `The ECB no longer publishes a rate for ${code}. Choose another currency.`;
+
+  return (
+    <>
+      <Card>
+        <NumberField label="Amount" unit={from} {...amount.field} />
+        <PickerPair
+          options={codes.map(choiceOf)}
+          {...{ from, to, errorOf }}
+          onChange={(lastFromCurrency, lastToCurrency) => changeSettings({ lastFromCurrency, lastToCurrency })}
+        />
+      </Card>
+      {amount.value && rate ? (
+        <ResultCard
+          caption={`In ${to}`}
+          figure={figures.money(exchange(amount.value, rate, to), to)}
+          sentence={equation(`1 ${from}`, `${figures.rate(rate)} ${to}`)}
+        />
+      ) : (
+        <NoResult
+          caption={`In ${to}`}
+          fields={[amount, { error: errorOf(from) ?? errorOf(to) }]}
+          prompt="Enter an amount to convert."
+        />
+      )}
+      <Txt tone="textSoft">{isFetching ? `Rates of ${set.date} · updating…` : describeRates(set, now)}</Txt>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+
+import type { Instalment } from '@/lib/tools/loan';
+
+import { Sheet } from '../Sheet';
+import { InstalmentHeadings, InstalmentRow } from './InstalmentRow';
+
+interface Props {
+  instalments: Instalment[];
+  startDay: string;
+  onClose: () => void;
+}
+
+const keyOf = ({ number }: Instalment) => String(number);
+
+export function AmortisationTable({ instalments, startDay, onClose }: Props) {
+  return (
+    <Sheet title="Amortisation table" onClose={onClose}>
+      <InstalmentHeadings />
+      <BottomSheetFlatList
+        testID="instalments"
+        tabIndex={0}
+        data={instalments}
+        keyExtractor={keyOf}
+        renderItem={({ item }: { item: Instalment }) => <InstalmentRow instalment={item} startDay={startDay} />}
+        initialNumToRender={16}
+        maxToRenderPerBatch={24}
+      />
+    </Sheet>
+  );
+}

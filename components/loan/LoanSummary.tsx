@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { planRepayment, type Loan } from '@/lib/tools/loan';
+
+import { Button } from '../Button';
+import { ResultCard, ResultLine } from '../ResultCard';
+import { useFigures } from '../tools/use-figures';
+import { AmortisationTable } from './AmortisationTable';
+import { writeDueDay } from './due-day';
+
+export function LoanSummary({ loan, startDay }: { loan: Loan; startDay: string }) {
+  const { money } = useFigures();
+  const [showsTable, setShowsTable] = useState(false);
+  const { payment, lastPayment, totalPaid, totalInterest, instalments } = planRepayment(loan);
+  const count = instalments.length;
+  const [first, last] = [writeDueDay(startDay, 1), writeDueDay(startDay, count)];
+  const schedule = count === 1 ? `1 payment, on ${first}.` : `${count} payments, from ${first} to ${last}.`;
+  const openTable = () => {
+    Keyboard.dismiss();
+    setShowsTable(true);
+  };
+
+  return (
+    <>
+      <ResultCard
+        caption="Monthly payment"
+        figure={money(payment)}
+        sentence={count < loan.months ? `${schedule} The rounded payment clears the loan early.` : schedule}
+      >
+        {!lastPayment.equals(payment) && <ResultLine label="Last payment" figure={money(lastPayment)} />}
+        <ResultLine label="Total paid" figure={money(totalPaid)} />
+        <ResultLine label="Total interest" figure={money(totalInterest)} />
+      </ResultCard>
+      <Button label="Amortisation table" icon="list-outline" onPress={openTable} />
+      {showsTable && <AmortisationTable {...{ instalments, startDay }} onClose={() => setShowsTable(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { toHoursMinutes } from '@/lib/tools/time';
+
+import { Card } from '../Card';
+import { NumberField } from '../NumberField';
+import { ResultCard } from '../ResultCard';
+import { NoResult } from '../tools/NoResult';
+import { equation, useFigures } from '../tools/use-figures';
+import { useNumber } from '../tools/use-number';
+
+export function FromDecimalHours() {
+  const figures = useFigures();
+  const hours = useNumber();
+  const result = hours.value && figures.duration(toHoursMinutes(hours.value));
+
+  return (
+    <>
+      <Card>
+        <NumberField label="Decimal hours" unit="h" signed {...hours.field} />
+      </Card>
+      {hours.value && result ? (
+        <ResultCard
+          caption="Hours and minutes"
+          figure={result}
+          sentence={equation(`${figures.typed(hours.value)} h`, result)}
+        />
+      ) : (
+        <NoResult caption="Hours and minutes" fields={[hours]} prompt="Enter a number of hours." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+
+import { Pills } from '../Pills';
+import { DurationSum } from './DurationSum';
+import { FromDecimalHours } from './FromDecimalHours';
+import { TimeDifference } from './TimeDifference';
+import { ToDecimalHours } from './ToDecimalHours';
+
+const MODES = [
+  { value: 'sum', label: 'Add or subtract', Form: DurationSum },
+  { value: 'difference', label: 'Difference', Form: TimeDifference },
+  { value: 'from-decimal', label: 'Hours to hh:mm', Form: FromDecimalHours },
+  { value: 'to-decimal', label: 'hh:mm to hours', Form: ToDecimalHours },
+] as const;
+
+export function TimeConverter() {
+  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('sum');
+  return (
+    <>
+      <Pills label="Mode" options={MODES} value={mode} onChange={setMode} />
+      {/* Every form stays mounted, so a look at another mode loses nothing typed. */}
+      {MODES.map(({ value, Form }) => (
+        <View key={value} style={value === mode ? styles.shown : styles.hidden}>
+          <Form />
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { gap: SPACE.m }, hidden: { display: 'none' } });

@@ -1,0 +1,30 @@
+import { toDuration } from '@/lib/tools/time';
+
+import { Card } from '../Card';
+import { ResultCard } from '../ResultCard';
+import { NoResult } from '../tools/NoResult';
+import { equation, useFigures } from '../tools/use-figures';
+import { DurationField, useDuration } from './DurationField';
+
+export function ToDecimalHours() {
+  const figures = useFigures();
+  const duration = useDuration();
+  const hours = duration.value;
+
+  return (
+    <>
+      <Card>
+        <DurationField label="Duration" {...duration.field} />
+      </Card>
+      {hours ? (
+        <ResultCard
+          caption="Decimal hours"
+          figure={figures.result(hours)}
+          sentence={equation(figures.duration(toDuration(hours)), `${figures.result(hours)} h`)}
+        />
+      ) : (
+        <NoResult caption="Decimal hours" fields={[duration]} prompt="Enter a duration." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { readRates, writeRates } from '@/db/rates';
+import { isStale, mayReplace } from '@/lib/currency/freshness';
+import type { RateSet } from '@/lib/currency/rate-set';
+import { fetchRates } from '@/services/rates';
+
+import { createStore, watchForWipe } from './create-store';
+
+interface Rates {
+  set?: RateSet;
+  /** Whether storage has been asked for a cached set. */
+  isLoaded: boolean;
+  isFetching: boolean;
+  /** Why the last refresh changed nothing. */
+  failure?: string;
+  /** The set is in memory only. */
+  isUnsaved?: boolean;
+}
+
+export const useRates = createStore<Rates>({ isLoaded: false, isFetching: false });
+
+/** Storage that fails counts as empty: rates can still be fetched and used. */
+export async function loadRates(): Promise<void> {
+  if (useRates.getState().set) return;
+  const wasWiped = watchForWipe();
+  const stored = await readRates().catch(() => undefined);
+  if (!wasWiped()) useRates.setState(({ set }) => ({ set: set ?? stored, isLoaded: true }));
+}
+
+/** Whatever goes wrong, the cached set stays. */
+export async function refreshRates(): Promise<void> {
+  if (useRates.getState().isFetching) return;
+  const wasWiped = watchForWipe();
+  useRates.setState({ isFetching: true });
+  const [fetched] = await Promise.all([fetchRates(), loadRates()]);
+  if (wasWiped()) return;
+
+  const fail = (failure: string) => useRates.setState({ failure, isFetching: false });
+  if (!fetched.ok) return fail(fetched.message);
+  const cached = useRates.getState().set;
+  if (cached && !mayReplace(cached, fetched.value, new Date())) return fail('The reply held older rates.');
+
+  const isUnsaved = await writeRates(fetched.value).then(
+    () => false,
+    () => true,
+  );
+  if (!wasWiped()) useRates.setState({ set: fetched.value, failure: undefined, isFetching: false, isUnsaved });
+}
+
+export async function refreshRatesIfStale(): Promise<void> {
+  const wasWiped = watchForWipe();
+  await loadRates();
+  const { set } = useRates.getState();
+  if (!wasWiped() && (!set || isStale(set, new Date()))) await refreshRates();
+}
