@@ -67,5 +67,5 @@ export const paintField = (palette: Palette) =>
       paddingVertical: SPACE.s,
     },
     chosen: { flex: 1, color: palette.text, fontFamily: TYPEFACE.medium, fontSize: 17 },
-    unit: { paddingRight: SPACE.m },
+    unit: { paddingLeft: SPACE.s, paddingRight: SPACE.m },
   });

@@ -15,6 +15,8 @@ export interface Choice<Value> {
   label: string;
   /** A second line, which the search also reads. */
   detail?: string;
+  /** Other spellings for the search. They are not shown. */
+  keywords?: string;
 }
 
 interface Props<Value> {
@@ -31,8 +33,8 @@ export function PickerSheet<Value extends string>({ title, options, value, onCha
   const [styles, palette] = useLook(paint);
   const [query, setQuery] = useState('');
   const words = unaccented(query).split(/\s+/);
-  const found = options.filter(({ label, detail = '' }) => {
-    const text = unaccented(`${label} ${detail}`);
+  const found = options.filter(({ label, detail = '', keywords = '' }) => {
+    const text = unaccented(`${label} ${detail} ${keywords}`);
     return words.every((word) => text.includes(word));
   });
 
