@@ -87,14 +87,6 @@ export const UNIT_CATEGORIES: readonly [UnitCategory, ...UnitCategory[]] = [
     ],
   },
   {
-    name: 'Temperature',
-    units: [
-      scale('°C', 'Celsius', '1', '273.15'),
-      scale('°F', 'Fahrenheit', '5/9', '459.67'),
-      scale('K', 'Kelvin', '1', '0'),
-    ],
-  },
-  {
     name: 'Area',
     units: [
       unit('m²', 'Square metre', Decimal.ONE),
@@ -106,6 +98,14 @@ export const UNIT_CATEGORIES: readonly [UnitCategory, ...UnitCategory[]] = [
       unit('yd²', 'Square yard', YARD.pow(2)),
       unit('ac', 'Acre', times('43560', FOOT.pow(2))),
       unit('mi²', 'Square mile', MILE.pow(2)),
+    ],
+  },
+  {
+    name: 'Temperature',
+    units: [
+      scale('°C', 'Celsius', '1', '273.15'),
+      scale('°F', 'Fahrenheit', '5/9', '459.67'),
+      scale('K', 'Kelvin', '1', '0'),
     ],
   },
   {

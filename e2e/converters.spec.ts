@@ -7,8 +7,8 @@ test('units: exact definitions, a swap, and ≈ on what is rounded', async ({ pa
   await page.goto('/tools/units');
   await expect(page.getByText('Enter a value to convert.')).toBeVisible();
   await inspect(page, 'units-empty');
-  await pick(page, 'From', 'mile');
-  await pick(page, 'To', 'FT');
+  await pick(page, 'From', 'miles');
+  await pick(page, 'To', 'FEET');
   await fill(page, { Value: '1' });
   await expect(figure(page)).toHaveText('5,280');
   await tap(page, 'Swap');

@@ -20,7 +20,7 @@ test('check 8: 10,000 at 6% over 12 months pays 860.66', async ({ page }) => {
 
 test('the table follows month ends', async ({ page }) => {
   await fill(page, { Principal: '150 000', 'Annual rate': '10', Term: '3', 'Start date': '2026-12-31' });
-  await choose(page, 'Years');
+  await choose(page, 'Term in years');
   await expect(figure(page)).toHaveText('4,840.08');
   await tap(page, 'Amortisation table');
   await expect(row(page, 1)).toHaveAccessibleName(

@@ -26,29 +26,31 @@ export async function loadRates(): Promise<void> {
   if (!wasWiped()) useRates.setState(({ set }) => ({ set: set ?? stored, isLoaded: true }));
 }
 
-/** Whatever goes wrong, the cached set stays. */
-export async function refreshRates(): Promise<void> {
-  if (useRates.getState().isFetching) return;
-  const wasWiped = watchForWipe();
-  useRates.setState({ isFetching: true });
+async function download(wasWiped: () => boolean): Promise<Partial<Rates>> {
   const [fetched] = await Promise.all([fetchRates(), loadRates()]);
-  if (wasWiped()) return;
-
-  const fail = (failure: string) => useRates.setState({ failure, isFetching: false });
-  if (!fetched.ok) return fail(fetched.message);
+  if (wasWiped()) return {};
+  if (!fetched.ok) return { failure: fetched.message };
   const cached = useRates.getState().set;
-  if (cached && !mayReplace(cached, fetched.value, new Date())) return fail('The reply held older rates.');
+  if (cached && !mayReplace(cached, fetched.value, new Date())) return { failure: 'The reply held older rates.' };
 
   const isUnsaved = await writeRates(fetched.value).then(
     () => false,
     () => true,
   );
-  if (!wasWiped()) useRates.setState({ set: fetched.value, failure: undefined, isFetching: false, isUnsaved });
+  return wasWiped() ? {} : { set: fetched.value, failure: undefined, isUnsaved };
 }
 
-export async function refreshRatesIfStale(): Promise<void> {
+/** Whatever goes wrong, the cached set stays. */
+export async function refreshRates(): Promise<void> {
+  if (useRates.getState().isFetching) return;
+  useRates.setState({ isFetching: true });
+  useRates.setState({ ...(await download(watchForWipe())), isFetching: false });
+}
+
+/** Refreshes rates that are missing or stale, and tries a failed refresh again. */
+export async function refreshRatesIfDue(): Promise<void> {
   const wasWiped = watchForWipe();
   await loadRates();
-  const { set } = useRates.getState();
-  if (!wasWiped() && (!set || isStale(set, new Date()))) await refreshRates();
+  const { set, failure } = useRates.getState();
+  if (!wasWiped() && (!set || failure || isStale(set, new Date()))) await refreshRates();
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { ECB_CREDIT } from '@/constants/tools';
 import { useIsOnline } from '@/services/network';
-import { loadRates, refreshRates, refreshRatesIfStale, useRates } from '@/store/rates';
+import { loadRates, refreshRates, refreshRatesIfDue, useRates } from '@/store/rates';
 
 import { Frame } from '../Frame';
 import { IconButton } from '../IconButton';
@@ -20,7 +20,7 @@ export function CurrencyPage() {
   const set = useRates((rates) => rates.set);
   const isOnline = useIsOnline();
   const now = useNow(RECHECK_MS);
-  useEffect(() => void (isOnline ? refreshRatesIfStale() : loadRates()), [isOnline, now]);
+  useEffect(() => void (isOnline ? refreshRatesIfDue() : loadRates()), [isOnline, now]);
 
   // The pull's spinner moves the page, so it shows only for a refresh that was asked for.
   const [refreshing, setRefreshing] = useState(false);

@@ -16,8 +16,8 @@ import { LoanSummary } from './LoanSummary';
 
 const PLACES = minorUnits(deviceCurrency);
 const TERM_UNITS = [
-  { value: 'months', label: 'Months' },
-  { value: 'years', label: 'Years' },
+  { value: 'months', label: 'Term in months' },
+  { value: 'years', label: 'Term in years' },
 ] as const;
 
 export function LoanCalculator() {
@@ -29,14 +29,16 @@ export function LoanCalculator() {
 
   return (
     <>
+      <Pills label="Unit of the term" options={TERM_UNITS} value={unit} onChange={setUnit} />
       <Card>
-        <NumberField label="Principal" {...principal.field} />
         <FieldRow>
+          <NumberField label="Principal" {...principal.field} />
           <NumberField label="Annual rate" unit="%" {...rate.field} />
+        </FieldRow>
+        <FieldRow>
+          <NumberField label="Term" unit={unit} {...term.field} />
           <DateTimeField mode="date" label="Start date" value={startDay} onChange={setStartDay} />
         </FieldRow>
-        <NumberField label="Term" unit={unit} {...term.field} />
-        <Pills label="Count in" options={TERM_UNITS} value={unit} onChange={setUnit} />
       </Card>
       {principal.value && rate.value && term.value ? (
         <LoanSummary

@@ -7,6 +7,11 @@ const DAY = new Intl.DateTimeFormat(deviceLanguage, {
   month: 'short',
   year: 'numeric',
   calendar: 'gregory',
+  timeZone: 'UTC',
 });
 
-export const writeDueDay = (startDay: string, number: number) => DAY.format(dueDate(startDay, number));
+/** Goes through UTC, because the formatter would keep its time zone if the device changed to another. */
+export function writeDueDay(startDay: string, number: number): string {
+  const due = dueDate(startDay, number);
+  return DAY.format(new Date(0).setUTCFullYear(due.getFullYear(), due.getMonth(), due.getDate()));
+}

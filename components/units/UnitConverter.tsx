@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { UNIT_CATEGORIES, type UnitCategory } from '@/constants/units';
-import { convertUnit, readingRule } from '@/lib/tools/units';
+import { convertUnit, otherSpellings, readingRule, type Unit } from '@/lib/tools/units';
 
 import { Card } from '../Card';
 import { NumberField } from '../NumberField';
@@ -14,6 +14,12 @@ import { useNumber } from '../tools/use-number';
 
 const CATEGORY_OPTIONS = UNIT_CATEGORIES.map(({ name }, value) => ({ value, label: name }));
 
+const choiceOf = (unit: Unit) => ({
+  value: unit.symbol,
+  label: unit.name,
+  detail: unit.symbol,
+  keywords: otherSpellings(unit),
+});
 const opening = (category: UnitCategory) => ({ category, from: category.units[0], to: category.units[1] });
 
 export function UnitConverter() {
@@ -37,7 +43,7 @@ export function UnitConverter() {
       <Card>
         <NumberField label="Value" unit={from.symbol} signed={!!from.offset} {...reading.field} />
         <PickerPair
-          options={category.units.map(({ symbol, name }) => ({ value: symbol, label: name, detail: symbol }))}
+          options={category.units.map(choiceOf)}
           from={from.symbol}
           to={to.symbol}
           onChange={(first, second) => setChoice({ category, from: unitOf(first), to: unitOf(second) })}

@@ -7,13 +7,16 @@ import { SIXTY } from './time';
 export const MAX_DURATION_LENGTH = 100;
 
 const SIGN = /^[+\-−–]/;
-const AMOUNT = String.raw`([\p{Nd}.,٫][\p{Nd}.,٫٬'’\s]*)`;
-const CLOCK = new RegExp(String.raw`^${AMOUNT}?:\s*(\p{Nd}{1,2})(?:\s*:\s*(\p{Nd}{1,2}))?\s*h?$`, 'u');
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
+/** The scripts that `readNumber` reads: ASCII, Arabic-Indic and Persian. */
+const DIGITS = '0-9\u0660-\u0669\u06f0-\u06f9';
+const AMOUNT = String.raw`([${DIGITS}.,٫][${DIGITS}.,٫٬'’\s]*)`;
+const CLOCK = new RegExp(String.raw`^${AMOUNT}?:\s*([${DIGITS}]{1,2})(?:\s*:\s*([${DIGITS}]{1,2}))?\s*h?$`, 'u');
 const WORDED = new RegExp(
   String.raw`^(?:${AMOUNT}(?:h|hrs?|hours?)[\s,]*)?(?:${AMOUNT}(?:m|mins?|minutes?)[\s,]*)?(?:${AMOUNT}(?:s|secs?|seconds?))?$`,
   'u',
 );
-const HOURS_THEN_MINUTES = new RegExp(String.raw`^${AMOUNT}h\s*(\p{Nd}{1,2})$`, 'u');
+const HOURS_THEN_MINUTES = new RegExp(String.raw`^${AMOUNT}h\s*([${DIGITS}]{1,2})$`, 'u');
 const HOURS_ALONE = new RegExp(`^${AMOUNT}$`, 'u');
 
 const refuse = (message: string): NumberReading => ({ ok: false, message });
@@ -21,7 +24,7 @@ const refuse = (message: string): NumberReading => ({ ok: false, message });
 export function readDuration(typed: string, options: ReadOptions): NumberReading {
   if (typed.length > MAX_DURATION_LENGTH) return refuse(`Too long: over ${MAX_DURATION_LENGTH} characters`);
   const signed = typed
-    .normalize('NFKC')
+    .replace(FULL_WIDTH, (char) => char.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .trim()
     .toLowerCase();

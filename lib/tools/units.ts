@@ -16,6 +16,12 @@ export function convertUnit(value: Decimal, from: Unit, to: Unit): Decimal {
   return base.divide(to.size).subtract(to.offset ?? Decimal.ZERO);
 }
 
+/** A name as people search for it: in the plural, and in American spelling. */
+export function otherSpellings({ name }: Unit): string {
+  const plural = `${name}s`.replace(/foots$/i, 'feet').replace(/inchs$/i, 'inches');
+  return `${plural} ${plural.replace('tres', 'ters')}`;
+}
+
 export function readingRule({ offset }: Unit): Rule {
   if (!offset) return notNegative;
   return (value) => (value.add(offset).sign < 0 ? 'Below absolute zero' : undefined);

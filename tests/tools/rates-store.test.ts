@@ -4,7 +4,7 @@ import { readRates } from '@/db/rates';
 import { writeRecord } from '@/db/records';
 import { fetchRates } from '@/services/rates';
 import { resetStores } from '@/store/create-store';
-import { loadRates, refreshRates, refreshRatesIfStale, useRates } from '@/store/rates';
+import { loadRates, refreshRates, refreshRatesIfDue, useRates } from '@/store/rates';
 import { deleteAllData } from '@/store/wipe';
 
 import relayRates from '../../scripts/relay-rates';
@@ -46,15 +46,15 @@ test('no rates are built in', async () => {
 });
 
 test('downloaded rates survive a restart, and are fetched again only when stale', async () => {
-  await Promise.all([refreshRatesIfStale(), refreshRatesIfStale()]);
+  await Promise.all([refreshRatesIfDue(), refreshRatesIfDue()]);
   resetStores();
-  await refreshRatesIfStale();
+  await refreshRatesIfDue();
   const { set } = useRates.getState();
   expect([set.date, set.rates, requests]).toEqual(['2025-03-14', SAMPLE_RATES, 1]);
 
   useRates.setState({ set: { ...set, fetchedAt: new Date(Date.now() - 13 * 3_600_000).toISOString() } });
   serve(ratesFeed('2025-03-17', { USD: '1.1' }));
-  await refreshRatesIfStale();
+  await refreshRatesIfDue();
   expect(await readRates()).toMatchObject({ date: '2025-03-17', rates: { USD: '1.1' } });
 });
 
@@ -80,7 +80,7 @@ test.each([
   expect(await readRates()).toEqual(cached);
 
   serve(ratesFeed());
-  await refreshRates();
+  await refreshRatesIfDue();
   expect(useRates.getState().failure).toBeUndefined();
 });
 
@@ -91,13 +91,13 @@ test('a server that never answers is given up on', async () => {
 
 test('rates that cannot be saved are still used, and marked', async () => {
   sqlite.failure = new Error('disk full');
-  await refreshRatesIfStale();
+  await refreshRatesIfDue();
   expect(useRates.getState()).toMatchObject({ set: { date: '2025-03-14' }, isUnsaved: true });
 });
 
 test('a damaged record is replaced', async () => {
   await writeRecord('rates', { date: '2099-01-01', rates: { USD: '0' } });
-  await refreshRatesIfStale();
+  await refreshRatesIfDue();
   expect((await readRates()).rates).toEqual(SAMPLE_RATES);
 });
 

@@ -42,7 +42,7 @@ test.each([
   ['1'.repeat(101), 'Too long: over 100 characters'],
 ])('%j reads as %s', (text, expected) => expect(read(text)).toBe(expected));
 
-test.each(['', '-', 'h', '1:', '1:2:3:4', '1:-30', '30m 1h', '--1', 'soon', '1:300', '1:30 pm'])(
+test.each(['', '-', 'h', '1:', '1:2:3:4', '1:-30', '30m 1h', '--1', 'soon', '1²', '1½', '1:300', '1:30 pm'])(
   '%j is refused',
   (text) => expect(read(text)).toMatch(/^Enter a duration/),
 );

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { UNIT_CATEGORIES } from '@/constants/units';
 import { Decimal } from '@/lib/decimal';
-import { convertUnit, readingRule } from '@/lib/tools/units';
+import { convertUnit, otherSpellings, readingRule } from '@/lib/tools/units';
 
 const d = Decimal.from;
 const UNITS = UNIT_CATEGORIES.flatMap(({ units }) => units);
@@ -37,6 +37,14 @@ test('a measure that differs by country says whose it is', () => {
   const ambiguous = UNITS.filter(({ name }) => /gallon|pint|quart|fluid|cup|spoon|\bton/i.test(name));
   expect(ambiguous.filter(({ name }) => !/^(US|Imperial|Metric) /.test(name))).toEqual([]);
 });
+
+test.each([
+  ['km', 'kilometers'],
+  ['mL', 'milliliters'],
+  ['ft²', 'square feet'],
+  ['in', 'inches'],
+  ['km/h', 'kilometers per hour'],
+])('%s is found as %s', (symbol, search) => expect(otherSpellings(unit(symbol)).toLowerCase()).toContain(search));
 
 test('converting there and back loses nothing', () => {
   const pairs = fc
