@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
@@ -32,7 +33,9 @@ export default function HistoryRoute() {
       {entries?.length === 0 ? (
         <EmptyState icon="time-outline" title="No calculations yet" hint="Press = and the result is kept here." />
       ) : (
-        <FlatList data={entries} renderItem={({ item }) => <HistoryRow entry={item} />} />
+        <GestureHandlerRootView>
+          <FlatList data={entries} windowSize={7} renderItem={({ item }) => <HistoryRow entry={item} />} />
+        </GestureHandlerRootView>
       )}
       {isAsking && (
         <ConfirmDialog

@@ -7,6 +7,10 @@ import { TYPEFACE } from '@/constants/tokens';
 const DIGIT_WIDTH = 0.66;
 const SMALLEST = 13;
 
+/** The largest font size at which `figure` fits one line. */
+export const fittingSize = (figure: string, width: number) =>
+  Math.floor(width / (DIGIT_WIDTH * Math.max(1, figure.length)));
+
 interface Props extends TextProps {
   children: string;
   largest: number;
@@ -15,13 +19,16 @@ interface Props extends TextProps {
 /** A large figure that shrinks to fit its line. Below a legible size it wraps, so that no digit is cut. */
 export function Figure({ children, largest, style, ...text }: Props) {
   const [width, setWidth] = useState(240);
-  const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, children.length)));
   return (
     <View style={styles.room} onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}>
       <Text
         {...text}
         allowFontScaling={false}
-        style={[styles.figure, style, { fontSize: Math.max(SMALLEST, Math.min(largest, fitting)) }]}
+        style={[
+          styles.figure,
+          style,
+          { fontSize: Math.max(SMALLEST, Math.min(largest, fittingSize(children, width))) },
+        ]}
       >
         {children}
       </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, CORNER, SPACE, type Palette } from '@/constants/tokens';
@@ -18,11 +18,13 @@ interface Props {
   scrolls?: boolean;
   /** Pull down to refresh. Web has no such gesture, so offer a button too. */
   refresh?: { refreshing: boolean; onRefresh: () => void };
+  /** Of the content. */
+  style?: ViewProps['style'];
   children?: ReactNode;
 }
 
 /** The page around every screen: header, safe areas, keyboard avoidance and scrolling. */
-export function Frame({ title, action, isTab, scrolls = true, refresh, children }: Props) {
+export function Frame({ title, action, isTab, scrolls = true, refresh, style, children }: Props) {
   const [styles, palette] = useLook(paint);
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -36,7 +38,7 @@ export function Frame({ title, action, isTab, scrolls = true, refresh, children 
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, style]}
             refreshControl={
               refresh && <RefreshControl {...refresh} tintColor={palette.accent} colors={[palette.accent]} />
             }
@@ -44,7 +46,7 @@ export function Frame({ title, action, isTab, scrolls = true, refresh, children 
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
+          <View style={[styles.content, styles.fill, style]}>{children}</View>
         )}
       </View>
     </KeyboardAvoidingView>

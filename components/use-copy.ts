@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState } from 'react';
 
+import { copyFigure } from '@/services/clipboard';
 import { feelSuccess } from '@/services/haptics';
 
 /** A way to copy a figure, and for a moment afterwards what came of it. */
@@ -12,8 +12,7 @@ export function useCopy(): [copy: (figure: string) => void, outcome: string | un
   }, [outcome]);
 
   const copy = async (figure: string) => {
-    // Other apps read neither ≈ nor a real minus sign.
-    const isCopied = await setStringAsync(figure.replace(/^≈\s*/, '').replace(/−/g, '-')).catch(() => false);
+    const isCopied = await copyFigure(figure);
     if (isCopied) feelSuccess();
     setOutcome(isCopied ? 'Copied' : 'Could not copy');
   };

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { loadDraft } from '@/store/draft';
 import { recheckPremium } from '@/store/premium';
 import { loadPreferences } from '@/store/startup';
 
@@ -19,7 +20,7 @@ export function useLaunch(): boolean {
   const isReady = hasPreferences && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    void loadPreferences().then(() => setHasPreferences(true));
+    void Promise.allSettled([loadDraft(), loadPreferences()]).then(() => setHasPreferences(true));
     const timer = setInterval(recheckPremium, RECHECK_MS);
     const subscription = AppState.addEventListener('change', recheckPremium);
     return () => {

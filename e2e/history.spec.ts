@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { goScientific, keyIn } from './keys';
+import { button, inspect, tap } from './support';
 
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const entries = (page) => page.getByRole('button', { name: /^Use / });
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -40,19 +40,17 @@ test('after a restart, a result is reused at its full value', async ({ page }) =
   await expect(page.getByTestId('result')).toHaveText('100');
 });
 
-test('an entry can be deleted, and Clear all asks first', async ({ page }, info) => {
+test('an entry can be deleted, and Clear all asks first', async ({ page }) => {
   await keyIn(page, '1+1=5000÷3=4×4=');
   await tap(page, 'History');
   await tap(page, 'Delete 1+1');
   await expect(entries(page)).toHaveText(['4×416', '5,000÷3≈1,666.6666666667']);
-  await page.screenshot({ path: info.outputPath('history.png') });
+  await inspect(page, 'history');
   await tap(page, 'Clear all');
   await tap(page, 'Cancel');
   await expect(entries(page)).toHaveCount(2);
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.emulateMedia({ colorScheme: 'dark' });
   await tap(page, 'Clear all');
-  await page.screenshot({ path: info.outputPath('confirm.png') });
+  await inspect(page, 'confirm');
   await tap(page, 'Clear all');
   await expect(page.getByText('No calculations yet')).toBeVisible();
 });
@@ -65,4 +63,22 @@ test('without storage the calculator works, and says that history is not saved',
   await keyIn(second, '6×7=');
   await expect(second.getByTestId('result')).toHaveText('42');
   await expect(second.getByRole('alert')).toHaveText('History is not being saved');
+});
+
+async function drag(page, from, dx, dy) {
+  const { x, y, width, height } = await from.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('a swipe up opens History and presses no key, and a swipe deletes an entry', async ({ page }) => {
+  await keyIn(page, '1+1=2+2=3+');
+  await drag(page, button(page, '2'), 0, -200);
+  await expect(entries(page)).toHaveCount(2);
+  await drag(page, entries(page).first(), -150, 0);
+  await expect(entries(page)).toHaveText(['1+12']);
+  await entries(page).click();
+  await expect(page.getByTestId('expression')).toHaveText('3+2');
 });

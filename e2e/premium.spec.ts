@@ -1,15 +1,79 @@
 import { expect, test } from '@playwright/test';
 
-import { inspect, openTab, tap } from './support';
+import { goScientific, keyIn } from './keys';
+import { button, deleteAllData, inspect, openTab, startTrial, tap } from './support';
+
+const TRIAL = 'Start 3-day free trial';
+const theme = (page, name) => page.getByRole('radio', { name, exact: true });
+
+test('check 4: a free user who taps Loan is offered the trial', async ({ page }) => {
+  await page.goto('/');
+  await openTab(page, 'Tools');
+  await tap(page, 'Loan, locked');
+  await expect(page.getByRole('heading', { name: 'Premium' })).toBeVisible();
+  await tap(page, TRIAL);
+  await expect(page.getByRole('heading', { name: 'Loan' })).toBeVisible();
+});
+
+for (const tool of ['currency', 'discount', 'loan', 'pay', 'scan']) {
+  test(`a deep link to ${tool} stops at the Paywall`, async ({ page }) => {
+    await page.goto(`/tools/${tool}`);
+    await expect(button(page, TRIAL)).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  });
+}
+
+test('a lapse takes the theme away, the trial is not offered again, and renewing brings it back', async ({ page }) => {
+  await page.clock.install();
+  await startTrial(page);
+  await openTab(page, 'Settings');
+  await theme(page, 'Teal').click();
+  await expect(theme(page, 'Teal')).toBeChecked();
+  await page.clock.fastForward('72:01:00');
+  await expect(theme(page, 'Indigo')).toBeChecked();
+  await theme(page, 'Teal, locked').click();
+  await tap(page, 'Restore purchases');
+  await expect(page.getByRole('alert')).toHaveText('That purchase has expired.');
+  await expect(button(page, TRIAL)).toHaveCount(0);
+  await tap(page, 'Yearly');
+  await expect(theme(page, 'Teal')).toBeChecked();
+});
+
+test('the display settings apply to the result and to History', async ({ page }) => {
+  await page.goto('/');
+  await keyIn(page, '20000÷3=');
+  await openTab(page, 'Settings');
+  for (let i = 0; i < 8; i++) await tap(page, 'Fewer decimal places');
+  await page.getByRole('switch', { name: 'Thousands separator' }).click();
+  await openTab(page, 'Calculator');
+  await expect(page.getByTestId('result')).toHaveText('≈6666.67');
+  await tap(page, 'History');
+  await expect(button(page, 'Use ≈6666.67, the result of 20000÷3')).toBeVisible();
+});
+
+test('after Delete all data the app is as freshly installed', async ({ page }) => {
+  await startTrial(page);
+  await goScientific(page);
+  await keyIn(page, '1+1=5×');
+  await openTab(page, 'Settings');
+  await theme(page, 'Pink').click();
+  await deleteAllData(page);
+  await expect(theme(page, 'Indigo')).toBeChecked();
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  await page.goto('/');
+  await expect(page.getByTestId('expression')).toHaveText('');
+  await page.goto('/paywall');
+  await expect(button(page, TRIAL)).toBeVisible();
+});
 
 test('the Tools tab, Settings and the Paywall are readable', async ({ page }) => {
   await page.goto('/tools');
   await expect(page.getByRole('button', { name: /locked/ })).toHaveCount(5);
   await inspect(page, 'tools');
   await openTab(page, 'Settings');
-  await tap(page, 'Fewer decimal places');
+  await expect(theme(page, 'Indigo')).toBeChecked();
   await inspect(page, 'settings');
-  await page.getByRole('radio', { name: 'Teal, locked' }).click();
+  await theme(page, 'Teal, locked').click();
   await expect(page.getByText(/takes no money/)).toBeVisible();
   await inspect(page, 'paywall');
 });

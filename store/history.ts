@@ -33,6 +33,9 @@ export const recordCalculation = (entry: Pick<HistoryEntry, 'expression' | 'resu
   );
 
 export const forgetEntry = (id: string) =>
-  tryStorage('The entry could not be deleted', () => deleteHistoryEntry(id).then(reload));
+  tryStorage('The entry could not be deleted', async () => {
+    await deleteHistoryEntry(id);
+    useHistory.setState(({ entries }) => ({ entries: entries?.filter((entry) => entry.id !== id) }));
+  });
 
 export const forgetAll = () => tryStorage('History could not be cleared', () => deleteAllHistory().then(reload));

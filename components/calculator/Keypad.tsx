@@ -4,12 +4,12 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { useLook } from '@/components/use-look';
 import { KEY_COLORS, SCIENTIFIC_KEYS, STANDARD_KEYS, type KeyFace } from '@/constants/keypads';
-import { CORNER, SPACE, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
+import { CORNER, PRESSED, TOUCH_TARGET, TYPEFACE, type Palette } from '@/constants/tokens';
 import { feelKeyPress } from '@/services/haptics';
 import { deviceNumberStyle } from '@/services/locale';
 import { press, useCalculator } from '@/store/calculator';
 
-export function Keypad() {
+export function Keypad({ gap }: { gap: number }) {
   const [styles, palette] = useLook(paint);
   const scientific = useCalculator((state) => state.scientific);
   const [isShifted, setShifted] = useState(false);
@@ -31,10 +31,10 @@ export function Keypad() {
         role="button"
         aria-label={spoken}
         onPress={onPress}
-        style={({ pressed }) => [styles.key, { backgroundColor }, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.key, { backgroundColor }, pressed && PRESSED]}
       >
         {key === 'backspace' ? (
-          <Ionicons name="backspace-outline" size={22} color={color} />
+          <Ionicons aria-hidden name="backspace-outline" size={22} color={color} />
         ) : (
           <Text
             maxFontSizeMultiplier={1.2}
@@ -53,9 +53,9 @@ export function Keypad() {
   };
 
   return (
-    <View style={[styles.pad, { minHeight: rows.length * (TOUCH_TARGET + SPACE.s) - SPACE.s }]}>
+    <View testID="keypad" style={[styles.pad, { gap, minHeight: rows.length * (TOUCH_TARGET + gap) - gap }]}>
       {rows.map((row) => (
-        <View key={row[0]?.key} style={styles.row}>
+        <View key={row[0]?.key} style={[styles.row, { gap }]}>
           {row.map(renderKey)}
         </View>
       ))}
@@ -65,8 +65,8 @@ export function Keypad() {
 
 const paint = (palette: Palette) =>
   StyleSheet.create({
-    pad: { flex: 2, gap: SPACE.s },
-    row: { flex: 1, flexDirection: 'row', gap: SPACE.s },
+    pad: { flex: 2 },
+    row: { flex: 1, flexDirection: 'row' },
     key: {
       flex: 1,
       alignItems: 'center',
@@ -75,7 +75,6 @@ const paint = (palette: Palette) =>
       borderWidth: 1,
       borderColor: palette.hairline,
     },
-    pressed: { opacity: 0.6 },
     label: { fontFamily: TYPEFACE.medium, fontSize: 26 },
     small: { fontSize: 17 },
     corner: {

@@ -1,30 +1,63 @@
 import { useFocusEffect } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { keyOfKeyboard } from '@/lib/calculator/typed-text';
-import { paste, press } from '@/store/calculator';
+import { preview } from '@/lib/calculator/editor';
+import { localize } from '@/lib/decimal';
+import { copyFigure } from '@/services/clipboard';
+import { deviceNumberStyle } from '@/services/locale';
+import { paste, press, putCursor, stepCursor, type, useCalculator } from '@/store/calculator';
+import { useSettings } from '@/store/settings';
+
+const COMMANDS = new Map<string, () => void>([
+  ['Enter', () => press('=')],
+  ['=', () => press('=')],
+  ['Backspace', () => press('backspace')],
+  ['Escape', () => press('clear')],
+  ['ArrowLeft', () => stepCursor(-1)],
+  ['ArrowRight', () => stepCursor(1)],
+  ['Home', () => putCursor(0)],
+  ['End', () => putCursor(Infinity)],
+]);
+
+const isInDialog = () => document.querySelector('[aria-modal=true]') !== null;
+
+/** Set by Tab, and until the next typing or click: Enter and Space then press the control that has the focus. */
+let isTabbing = false;
+const stopTabbing = () => (isTabbing = false);
 
 function onKey(event: KeyboardEvent): void {
-  const isShortcut = event.metaKey || (event.ctrlKey && !event.altKey);
-  const key = isShortcut ? undefined : keyOfKeyboard(event.key);
-  if (!key) return;
-  // Enter means =, even if a key on screen has the focus. Space presses that one.
+  const { key } = event;
+  if (key === 'Tab') isTabbing = true;
+  const isShortcut = event.metaKey || (event.ctrlKey && !event.altKey) || (event.altKey && key.length > 1);
+  if (isShortcut || (isTabbing && (key === 'Enter' || key === ' ')) || isInDialog()) return;
+  const command = COMMANDS.get(key) ?? ([...key].length === 1 ? () => type(key) : undefined);
+  if (!command) return;
   event.preventDefault();
   event.stopPropagation();
-  press(key);
+  stopTabbing();
+  command();
 }
 
-const onPaste = (event: ClipboardEvent) => paste(event.clipboardData?.getData('text') ?? '');
+const onPaste = (event: ClipboardEvent) => isInDialog() || paste(event.clipboardData?.getData('text') ?? '');
+
+function onCopy(event: ClipboardEvent): void {
+  const { pieces, result } = useCalculator.getState().editor;
+  const shown = result ?? preview(pieces, useSettings.getState());
+  if (!shown || document.getSelection()?.toString()) return;
+  event.preventDefault();
+  void copyFigure(localize(shown.text, deviceNumberStyle));
+}
 
 function listen() {
   if (Platform.OS !== 'web') return;
-  window.addEventListener('keydown', onKey, true);
-  window.addEventListener('paste', onPaste);
-  return () => {
-    window.removeEventListener('keydown', onKey, true);
-    window.removeEventListener('paste', onPaste);
-  };
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  window.addEventListener('keydown', onKey, options);
+  window.addEventListener('pointerdown', stopTabbing, options);
+  window.addEventListener('paste', onPaste, options);
+  window.addEventListener('copy', onCopy, options);
+  return () => listening.abort();
 }
 
-/** On web, takes the hardware keyboard and pasted text while this screen is in front. */
+/** On web, takes the hardware keyboard and its copy and paste while this screen is in front. */
 export const useKeyboard = () => useFocusEffect(listen);

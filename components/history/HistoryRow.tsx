@@ -1,60 +1,92 @@
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { Card } from '@/components/Card';
 import { goBack } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
+import { Txt } from '@/components/Txt';
 import { useLook } from '@/components/use-look';
-import { CORNER, SPACE, TYPEFACE, type Palette } from '@/constants/tokens';
+import { CORNER, PRESSED, SPACE, type Palette } from '@/constants/tokens';
 import type { HistoryEntry } from '@/db/history';
+import { withDecimals } from '@/lib/calculator/details';
 import { writeShown } from '@/lib/calculator/pieces';
 import { localizeAll } from '@/lib/decimal';
-import { deviceNumberStyle } from '@/services/locale';
 import { reuseResult } from '@/store/calculator';
 import { forgetEntry } from '@/store/history';
+import { numberStyleOf, useSettings } from '@/store/settings';
 
-export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+const DELETING_SWIPE = 100;
+
+export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const [styles, palette] = useLook(paint);
-  const expression = localizeAll(entry.expression, deviceNumberStyle);
-  const result = writeShown(entry.result, deviceNumberStyle);
+  const settings = useSettings();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the end of a drag is also a click.
+  const isSwiped = useRef(false);
+
+  const style = numberStyleOf(settings);
+  const result = withDecimals(entry.result, settings.decimals);
+  const expression = localizeAll(entry.expression, style);
+  const figure = writeShown(result, style);
+
   const reuse = () => {
-    reuseResult(entry.result);
+    if (isSwiped.current) return;
+    reuseResult(result);
     goBack();
   };
-  return (
-    <View style={styles.row}>
-      <Pressable
-        role="button"
-        aria-label={`Use ${result}, the result of ${expression}`}
-        onPress={reuse}
-        style={({ pressed }) => [styles.entry, pressed && styles.pressed]}
-      >
-        <Text numberOfLines={3} style={styles.expression}>
-          {expression}
-        </Text>
-        <Text style={styles.result}>{result}</Text>
-      </Pressable>
-      <IconButton
-        icon="close-outline"
-        spoken={`Delete ${expression}`}
-        color={palette.textSoft}
-        onPress={() => forgetEntry(entry.id)}
-      />
+  // The row is still there only if deleting failed.
+  const forget = () => forgetEntry(entry.id).then(() => swipeable.current?.close());
+  const bin = () => (
+    <View aria-hidden style={styles.bin}>
+      <Ionicons name="trash-outline" size={22} color={palette.error} />
+      <Ionicons name="trash-outline" size={22} color={palette.error} />
     </View>
   );
-}
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      leftThreshold={DELETING_SWIPE}
+      rightThreshold={DELETING_SWIPE}
+      renderLeftActions={bin}
+      renderRightActions={bin}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableWillOpen={forget}
+      containerStyle={styles.swipeable}
+    >
+      <Card style={styles.row}>
+        <Pressable
+          role="button"
+          aria-label={`Use ${figure}, the result of ${expression}`}
+          onPress={reuse}
+          style={({ pressed }) => [styles.entry, pressed && PRESSED]}
+        >
+          <Txt tone="textSoft" numberOfLines={3}>
+            {expression}
+          </Txt>
+          <Txt kind="title">{figure}</Txt>
+        </Pressable>
+        <IconButton icon="close-outline" spoken={`Delete ${expression}`} color={palette.textSoft} onPress={forget} />
+      </Card>
+    </Swipeable>
+  );
+});
 
 const paint = (palette: Palette) =>
   StyleSheet.create({
-    row: {
+    swipeable: { marginBottom: SPACE.s, borderRadius: CORNER.key },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+    entry: { flex: 1, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
+    bin: {
+      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
-      marginBottom: SPACE.s,
+      justifyContent: 'space-between',
+      paddingHorizontal: SPACE.xl,
       borderRadius: CORNER.key,
-      borderWidth: 1,
-      borderColor: palette.hairline,
-      backgroundColor: palette.card,
+      backgroundColor: palette.errorWash,
     },
-    entry: { flex: 1, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
-    pressed: { opacity: 0.6 },
-    expression: { color: palette.textSoft, fontFamily: TYPEFACE.medium, fontSize: 15 },
-    result: { color: palette.text, fontFamily: TYPEFACE.bold, fontSize: 20 },
   });

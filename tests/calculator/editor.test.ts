@@ -2,15 +2,26 @@ import * as fc from 'fast-check';
 
 import { SCIENTIFIC_KEYS, STANDARD_KEYS } from '@/constants/keypads';
 import { printTree } from '@/lib/calculator';
-import { EMPTY_EDITOR, pressKey, preview } from '@/lib/calculator/editor';
-import { writePieces } from '@/lib/calculator/pieces';
+import { explainShare, longDigits, shortFraction, withDecimals } from '@/lib/calculator/details';
+import {
+  EMPTY_EDITOR,
+  insertResult,
+  moveCursor,
+  placeCursor,
+  pressKey,
+  preview,
+  treeSoFar,
+} from '@/lib/calculator/editor';
+import { drawPieces, writePieces } from '@/lib/calculator/pieces';
 import { pasteText } from '@/lib/calculator/typed-text';
-import { PLAIN_STYLE } from '@/lib/decimal';
+import { PLAIN_STYLE, styleOfLocale } from '@/lib/decimal';
 
 import { anyTree } from './arbitraries';
 import { calc, DEFAULTS } from './helpers';
 
-const pressAll = (keys, from = EMPTY_EDITOR) => keys.reduce((editor, key) => pressKey(editor, key, DEFAULTS), from);
+const GERMAN = styleOfLocale('de-DE');
+const pressAll = (keys, from = EMPTY_EDITOR) =>
+  keys.reduce((editor, key) => (key === '←' ? moveCursor(editor, -1) : pressKey(editor, key, DEFAULTS)), from);
 const keyIn = (keys) => pressAll(keys.match(/[a-z]+\(|[√∛]\(|root|backspace|\S/g));
 
 test.each([
@@ -26,6 +37,15 @@ test.each([
   ['2E−(3=', '0.002'],
   ['32 root 5=', '2'],
   ['2 sin( backspace 3=', '23'],
+  ['12+3 ←←← 0=', '105'],
+  ['12+3 ←← backspace=', '4'],
+  ['1+2= ← 4=', '43'],
+  ['1.5 ←← .=', '1.5'],
+  ['1.2+3.4 ←←← backspace=', 'unreadable'],
+  ['2E3+3 ←← backspace=', 'unreadable'],
+  ['(1+2)×3 ←←←←←← backspace=', 'unreadable'],
+  ['5 ←← backspace=', '5'],
+  ['(2E−=', '2'],
   ['cos(1E−150)= −1= ×1E300=', 'too-complex'],
 ])('%s gives %s', (keys, expected) => {
   const { result, error } = keyIn(keys);
@@ -41,10 +61,12 @@ test('a chain of 1,000 results keeps its digits', () => {
 
 test('random keys never throw, and = gives what the preview showed', () => {
   const faces = [...STANDARD_KEYS, ...SCIENTIFIC_KEYS].flat().flatMap((face) => [face, face.shifted ?? face]);
-  const anyKey = fc.constantFrom(...faces.map(({ key }) => key).filter((key) => key !== 'shift'));
+  const anyKey = fc.constantFrom('←', '←', '←', ...faces.map(({ key }) => key).filter((key) => key !== 'shift'));
   fc.assert(
     fc.property(fc.array(anyKey, { maxLength: 30, size: 'max' }), (keys) => {
       const editor = pressAll(keys);
+      expect(drawPieces(editor.pieces, GERMAN)).toHaveLength(editor.pieces.length);
+      expect(pressAll(['clear', '7', '='], editor).result.text).toBe('7');
       const { result } = pressAll(['='], editor);
       if (result) expect(preview(editor.pieces, DEFAULTS).text).toBe(result.text);
     }),
@@ -71,4 +93,44 @@ test.each([
   ['2', '√9+1', '7'],
 ])('%s, then pasting %s, gives %s', (keys, text, expected) => {
   expect(pressAll(['='], pasteText(keyIn(keys), text, DEFAULTS)).result.text).toBe(expected);
+});
+
+test('each piece is drawn with its own marks', () => {
+  expect(drawPieces(keyIn('1234.5E−3π').pieces, GERMAN)).toEqual(['1.', '2', '3', '4', ',', '5', 'E', '−', '3', '×π']);
+});
+
+test('a result and pasted text go in at the cursor', () => {
+  const third = keyIn('1÷3=').result;
+  expect(pressAll(['='], insertResult(placeCursor(keyIn('6+1'), 1), third)).result.text).toBe('3');
+  expect(pressAll(['='], pasteText(keyIn('6+1←←×'), '1,000', DEFAULTS)).result.text).toBe('6001');
+  expect(pasteText(keyIn('6×1←'), '5', DEFAULTS).error.detail).toBe('two numbers side by side');
+  expect(insertResult(keyIn('2E'), third).error.detail).toBe('the exponent needs its digits');
+});
+
+test.each([
+  ['−100÷3=', '-33.333333333333333333333333333333333333333333333333', '-100/3'],
+  ['√(2=', '1.4142135623730950488016887242096980785696718753769', undefined],
+  ['0.1+0.2=', '0.3', '3/10'],
+  ['6÷3=', '2', undefined],
+  ['√(2)×√(2)−2=', '0', undefined],
+])('%s in full is %s, the fraction %s', (keys, digits, fraction) => {
+  const { value } = keyIn(keys).result;
+  expect([longDigits(value).value.text, shortFraction(value)]).toEqual([digits, fraction]);
+});
+
+test('a result follows the decimals setting from its full value', () => {
+  const coarse = withDecimals(keyIn('1÷8=').result, 2);
+  expect(coarse).toMatchObject({ text: '0.13', rounded: true });
+  expect(withDecimals(coarse, 10)).toMatchObject({ text: '0.125', rounded: false });
+});
+
+test.each([
+  ['46+10%', ['10', '46', '4.6']],
+  ['100+10%−5%+', ['5', '110', '5.5']],
+  ['2×(80−25%)+1', ['25', '80', '20']],
+  ['100×10%', undefined],
+  ['100+(10%)', undefined],
+])('the percentage in %s is explained as %j', (keys, expected) => {
+  const share = explainShare(treeSoFar(keyIn(keys).pieces), DEFAULTS);
+  expect(share && [share.percent.text, share.total.text, share.amount.text]).toEqual(expected);
 });
