@@ -8,8 +8,11 @@ const DIGIT_WIDTH = 0.66;
 const SMALLEST = 13;
 
 /** The largest font size at which `figure` fits one line. */
-export const fittingSize = (figure: string, width: number) =>
-  Math.floor(width / (DIGIT_WIDTH * Math.max(1, figure.length)));
+export function fittingSize(figure: string, width: number): number {
+  // A mark is half as wide as a digit.
+  const digits = figure.length - (figure.match(/[.,:\s]/g)?.length ?? 0) / 2;
+  return Math.floor(width / (DIGIT_WIDTH * Math.max(1, digits)));
+}
 
 interface Props extends TextProps {
   children: string;

@@ -29,7 +29,7 @@ test('a lapse takes the theme away, the trial is not offered again, and renewing
   await openTab(page, 'Settings');
   await theme(page, 'Teal').click();
   await expect(theme(page, 'Teal')).toBeChecked();
-  await page.clock.fastForward('72:01:00');
+  await page.clock.fastForward(73 * 3_600_000);
   await expect(theme(page, 'Indigo')).toBeChecked();
   await theme(page, 'Teal, locked').click();
   await tap(page, 'Restore purchases');

@@ -29,11 +29,11 @@ export function kindsOnOffer({ kind }: Entitlement): PurchaseKind[] {
   return kind === 'none' ? ['trial', 'yearly', 'lifetime'] : ['yearly', 'lifetime'];
 }
 
-/** Never shortens what is owned: a kind that is not on offer changes nothing, and a second year follows the first. */
+/** Never shortens what is owned: a kind that is not on offer changes nothing, and a year starts when the time owned ends. */
 export function afterPurchase(owned: Entitlement, kind: PurchaseKind, now: Date): Entitlement {
   if (!kindsOnOffer(owned).includes(kind)) return checked(owned, now);
   if (kind === 'lifetime') return checked({ kind, expiresAt: null }, now);
-  const start = owned.kind === 'yearly' && owned.expiresAt && isPremium(owned, now) ? new Date(owned.expiresAt) : now;
+  const start = owned.expiresAt && isPremium(owned, now) ? new Date(owned.expiresAt) : now;
   const end = kind === 'trial' ? addHours(start, TRIAL_HOURS) : addYears(start, 1);
   return checked({ kind, expiresAt: end.toISOString() }, now);
 }

@@ -6,6 +6,7 @@ import { openHistory } from '@/components/calculator/DisplayBar';
 import { Keypad } from '@/components/calculator/Keypad';
 import { useKeyboard } from '@/components/calculator/use-keyboard';
 import { Frame } from '@/components/Frame';
+import { swallowClick } from '@/components/swallow-click';
 import { SPACE } from '@/constants/tokens';
 
 /** Below these window heights the gaps narrow, and then the page scrolls. */
@@ -23,7 +24,10 @@ export default function CalculatorRoute() {
     activeOffsetY: -SWIPE_LENGTH,
     failOffsetX: [-SWIPE_LENGTH, SWIPE_LENGTH],
     disableReanimated: true,
-    onActivate: openHistory,
+    onActivate() {
+      swallowClick();
+      openHistory();
+    },
   });
   useKeyboard();
   return (

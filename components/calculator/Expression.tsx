@@ -73,7 +73,7 @@ export function Expression({ isCompact }: { isCompact: boolean }) {
   );
 }
 
-const GLYPH = { color: DISPLAY.onDisplay, fontFamily: TYPEFACE.medium, fontSize: 24 };
+const GLYPH = { color: DISPLAY.onDisplay, fontFamily: TYPEFACE.medium, fontSize: 22 };
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, height: TOUCH_TARGET },
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: 1,
+    paddingRight: 1,
     paddingLeft: SPACE.l,
   },
   glyph: GLYPH,

@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { Card } from '@/components/Card';
 import { goBack } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
+import { swallowClick } from '@/components/swallow-click';
 import { Txt } from '@/components/Txt';
 import { useLook } from '@/components/use-look';
 import { CORNER, PRESSED, SPACE, type Palette } from '@/constants/tokens';
@@ -23,8 +24,6 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   const [styles, palette] = useLook(paint);
   const settings = useSettings();
   const swipeable = useRef<SwipeableMethods>(null);
-  // In a browser, the end of a drag is also a click.
-  const isSwiped = useRef(false);
 
   const style = numberStyleOf(settings);
   const result = withDecimals(entry.result, settings.decimals);
@@ -32,7 +31,6 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   const figure = writeShown(result, style);
 
   const reuse = () => {
-    if (isSwiped.current) return;
     reuseResult(result);
     goBack();
   };
@@ -52,8 +50,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
       rightThreshold={DELETING_SWIPE}
       renderLeftActions={bin}
       renderRightActions={bin}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={swallowClick}
       onSwipeableWillOpen={forget}
       containerStyle={styles.swipeable}
     >
