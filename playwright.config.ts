@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+
+import { executablePath } from './scripts/chromium';
 
 const PORT = process.env.WEB_PORT ?? '8391';
 const baseURL = `http://127.0.0.1:${PORT}`;
 const SOLVE_PORT = String(Number(PORT) + 1);
 const solveURL = `http://127.0.0.1:${SOLVE_PORT}`;
-const executablePath = execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
