@@ -1,0 +1,69 @@
+/** Tells words from maths, by reading a line as the ordinary text that the recogniser was trained on. */
+import { boxAround, centreX, heightOf, widthOf } from './box';
+import { marksOf, type Item } from './layout';
+import type { Line } from './lines';
+import type { Recogniser } from './recogniser';
+import { Strip, STRIP_HEIGHT } from './strip';
+
+const MARGIN = 8;
+const LONGEST_STRIP = 1400;
+
+const QUESTION = /(q|question|problem|exercise|no\.)\d{1,3}[.:)]/;
+const ITEM = /\(?(\d{1,3}|[a-h])[.)]/;
+const VERB = /solve|calculate|evaluate|simplify|workout|compute|whatis|find/;
+const OBJECT = /theequation|thevalueof|for[a-z][:,]|[a-z](if|when|:)/;
+/** Words before a problem on its own line, with the spaces gone. Others could change what is asked. */
+const LEAD_IN = new RegExp(
+  `^(((${QUESTION.source})|${ITEM.source})?(${VERB.source})(${OBJECT.source}){0,2}:?|${QUESTION.source})`,
+  'i',
+);
+
+export interface Wording {
+  /** What follows any lead-in, up to the first stacked fraction. */
+  text: string;
+  /** The items that follow any lead-in. */
+  row: Item[];
+}
+
+export async function readWording({ row, size }: Line, recogniser: Recogniser): Promise<Wording> {
+  const firstStack = row.findIndex((item) => item.kind !== 'glyph');
+  const flat = firstStack < 0 ? row : row.slice(0, firstStack);
+  if (flat.length === 0) return { text: '', row };
+
+  const box = boxAround(flat);
+  const scale = Math.min(28 / size, (STRIP_HEIGHT - 4) / heightOf(box));
+  const strip = new Strip(Math.min(LONGEST_STRIP, scale * widthOf(box) + 2 * MARGIN));
+  const top = (STRIP_HEIGHT - scale * heightOf(box)) / 2;
+  for (const mark of flat.flatMap(marksOf))
+    strip.draw(mark, MARGIN + scale * (mark.left - box.left), top + scale * (mark.top - box.top), scale);
+  const characters = await recogniser.read(strip, (text) => text.normalize('NFKC').charAt(0));
+  const text = characters.map((character) => character.text).join('');
+
+  const length = LEAD_IN.exec(text)?.[0].length;
+  if (!length) return { text, row };
+  // The cut is the first space after the lead-in, wherever the next character that was read may be.
+  const end = box.left + (characters[length - 1]!.x - MARGIN) / scale;
+  const cut = row.findIndex(
+    (item, index) =>
+      index > 0 && centreX(item) > end && item.left > end && item.left - row[index - 1]!.right > 0.3 * size,
+  );
+  const skipped = row.slice(0, cut < 0 ? undefined : cut).filter((item) => item.left > end + 0.35 * size);
+  return skipped.length > 0 ? { text, row } : { text: text.slice(length), row: cut < 0 ? [] : row.slice(cut) };
+}
+
+/** A run of letters that a product of unknowns or a misread sign would not make. */
+export const hasWords = (text: string) => /(?![xX]{2})\p{L}{3}/u.test(text);
+
+/** A question's number or its marks, alone: `3.`, `(b)`, `Q12`, `[2]`. */
+export const isLabel = (text: string) => /^(q\d{1,3}[.:)]?|[([]?(\d{1,3}[a-h]?|[a-h])[.:)\]]{1,2})$/i.test(text);
+
+/** Among words, − and / join dates and phone numbers far more often than they subtract and divide. */
+export const mentionsMaths = (text: string) =>
+  /[\w)]=[-\w(]|\d[a-z)]?[+×÷*^<>≤≥]\(?\w|[a-z]\+\d|[√∫∑]|\d%of\d|(sin|cos|tan|log)\(?\d/i.test(text) ||
+  (/\d/.test(text) && /how(many|much|far|long|old)|what(is|number)|calculate|solve|workout|simplify/i.test(text));
+
+/** Digits joined by − or / that are a date or a phone number. */
+export const isDateOrPhone = (text: string) =>
+  /^\d{1,2}([/.-])\d{1,2}\1(19|20)\d\d$|^(19|20)\d\d([/.-])\d\d\4\d\d$|^(\(\d{3}\)|\d{3}-)?\d{3}-\d{4}$|(^|[/-])0\d+($|[/-])/.test(
+    text,
+  );
