@@ -128,3 +128,14 @@ test('a hardware keyboard and pasted text reach the expression', async ({ page, 
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('result')).toHaveText('2,599.98');
 });
+
+test('a key press does not render the keypad again', async ({ page }) => {
+  // React gives an element new props each time it is rendered.
+  const propsOf = (locator) =>
+    locator.evaluateHandle((element) => element[Object.keys(element).find((name) => name.startsWith('__reactProps'))]);
+  const isSame = async (locator, before) => page.evaluate(([a, b]) => a === b, [before, await propsOf(locator)]);
+  const [keypad, expression] = [page.getByTestId('keypad'), page.getByTestId('expression')];
+  const before = [await propsOf(keypad), await propsOf(expression)];
+  await keyIn(page, '12+3=');
+  expect([await isSame(keypad, before[0]), await isSame(expression, before[1])]).toEqual([true, false]);
+});
