@@ -7,6 +7,8 @@ import { PaletteContext } from '@/components/use-look';
 import { paletteOf } from '@/constants/themes';
 import { useThemeId } from '@/store/premium';
 
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
 export default function AppLayout() {
   const isReady = useLaunch();
   const palette = paletteOf(useThemeId(), useColorScheme() === 'dark' ? 'dark' : 'light');
