@@ -23,4 +23,33 @@ export const MIGRATIONS = [
      failure TEXT
    );
    CREATE TABLE files (name TEXT PRIMARY KEY, dataUrl TEXT NOT NULL);`,
+  `CREATE TABLE jobs (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     colour TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
+     clockedAt INTEGER,
+     baseRate TEXT NOT NULL,
+     currency TEXT NOT NULL,
+     nightStart TEXT NOT NULL,
+     nightEnd TEXT NOT NULL,
+     nightMultiplier TEXT NOT NULL,
+     weekendMultiplier TEXT NOT NULL,
+     overtimeAfterHours TEXT,
+     overtimeMultiplier TEXT NOT NULL
+   );
+   CREATE TABLE shifts (
+     id TEXT PRIMARY KEY,
+     jobId TEXT NOT NULL REFERENCES jobs (id),
+     startAt INTEGER NOT NULL,
+     endAt INTEGER CHECK (endAt > startAt),
+     breaks TEXT NOT NULL,
+     note TEXT NOT NULL,
+     rules TEXT NOT NULL,
+     earnings TEXT,
+     bands TEXT
+   );
+   CREATE INDEX shiftsByStart ON shifts (startAt);
+   CREATE INDEX shiftsByJob ON shifts (jobId, endAt);
+   CREATE UNIQUE INDEX runningShifts ON shifts (jobId) WHERE endAt IS NULL;`,
 ];
