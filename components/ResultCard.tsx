@@ -73,6 +73,6 @@ const paint = (palette: Palette) =>
     card: { gap: SPACE.s, backgroundColor: palette.accentTint },
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
     label: { flexGrow: 1, flexShrink: 1 },
-    small: { flexShrink: 1 },
+    small: { flexShrink: 1, minWidth: 0 },
     figure: { minHeight: 30, color: palette.accent },
   });

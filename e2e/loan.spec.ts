@@ -48,6 +48,20 @@ test('600 rows scroll to the last payment, with only some of them drawn at a tim
   await expect(row(page, 100)).toHaveCount(0);
 });
 
+for (const principal of ['2,500,000,000', '9'.repeat(30)]) {
+  test(`no digit of a loan of ${principal} is cut off on a small phone`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await fill(page, { Principal: principal, 'Annual rate': '7.25', Term: '600' });
+    await tap(page, 'Amortisation table');
+    await sheetAtRest(page);
+    const edges = await page
+      .getByText(/^[\d,]+\.\d\d$/)
+      .evaluateAll((figures) => figures.map((each) => each.getBoundingClientRect().left + each.scrollWidth));
+    expect(Math.max(...edges)).toBeCloseTo(320 - 16, -0.5);
+    await inspect(page, `loan-table-${principal.length}`);
+  });
+}
+
 test('the summary says when rounding pays the loan off early, and omits an equal last payment', async ({ page }) => {
   await fill(page, { Principal: '3', 'Annual rate': '0', Term: '600' });
   await expect(page.getByText(/^300 payments.*clears the loan early/)).toBeVisible();

@@ -3,7 +3,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { Instalment } from '@/lib/tools/loan';
 
 import { Sheet } from '../Sheet';
-import { InstalmentHeadings, InstalmentRow } from './InstalmentRow';
+import { InstalmentHeadings, InstalmentRow, useFitsColumns } from './InstalmentRow';
 
 interface Props {
   instalments: Instalment[];
@@ -14,15 +14,17 @@ interface Props {
 const keyOf = ({ number }: Instalment) => String(number);
 
 export function AmortisationTable({ instalments, startDay, onClose }: Props) {
+  const hasColumns = useFitsColumns(instalments);
   return (
     <Sheet title="Amortisation table" onClose={onClose}>
-      <InstalmentHeadings />
+      {hasColumns && <InstalmentHeadings />}
       <BottomSheetFlatList
-        testID="instalments"
         tabIndex={0}
         data={instalments}
         keyExtractor={keyOf}
-        renderItem={({ item }: { item: Instalment }) => <InstalmentRow instalment={item} startDay={startDay} />}
+        renderItem={({ item }: { item: Instalment }) => (
+          <InstalmentRow instalment={item} {...{ startDay, hasColumns }} />
+        )}
         initialNumToRender={16}
         maxToRenderPerBatch={24}
       />

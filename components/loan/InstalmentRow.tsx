@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACE, type Palette } from '@/constants/tokens';
+import { CONTENT_WIDTH, SPACE, type Palette } from '@/constants/tokens';
 import type { Instalment } from '@/lib/tools/loan';
 
+import { ResultLine } from '../ResultCard';
 import { useFigures } from '../tools/use-figures';
 import { Txt } from '../Txt';
 import { useLook } from '../use-look';
@@ -15,14 +16,28 @@ const COLUMNS = [
   ['balance', 'Balance'],
 ] as const;
 
-/** Six columns do not fit a phone, so the date and the payment have a line above the other three. */
-export const InstalmentRow = memo(function InstalmentRow({
-  instalment,
-  startDay,
-}: {
+/** A digit's width in the columns' text. */
+const DIGIT_WIDTH = 8;
+
+/** Whether the longest figure fits a column. If not, the figures go one under another, so that none is cut. */
+export function useFitsColumns(instalments: readonly Instalment[]): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const { money } = useFigures();
+  // No figure is above the first month's debt: the principal and its interest.
+  const [first] = instalments;
+  const longest = first ? money(first.balance.add(first.payment)).length : 0;
+  const room = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l - (COLUMNS.length - 1) * SPACE.s;
+  return COLUMNS.length * longest * DIGIT_WIDTH * fontScale <= room;
+}
+
+interface Props {
   instalment: Instalment;
   startDay: string;
-}) {
+  hasColumns: boolean;
+}
+
+/** Six columns do not fit a phone, so the date and the payment have a line above the other three. */
+export const InstalmentRow = memo(function InstalmentRow({ instalment, startDay, hasColumns }: Props) {
   const [styles] = useLook(paint);
   const { money } = useFigures();
   const day = writeDueDay(startDay, instalment.number);
@@ -42,13 +57,17 @@ export const InstalmentRow = memo(function InstalmentRow({
           {payment}
         </Txt>
       </View>
-      <View style={styles.cells}>
-        {cells.map(({ heading, figure }, index) => (
-          <Txt key={heading} kind="hint" style={[styles.cell, index === 0 && styles.firstCell]}>
-            {figure}
-          </Txt>
-        ))}
-      </View>
+      {hasColumns ? (
+        <View style={styles.cells}>
+          {cells.map(({ heading, figure }, index) => (
+            <Txt key={heading} kind="hint" style={[styles.cell, index === 0 && styles.firstCell]}>
+              {figure}
+            </Txt>
+          ))}
+        </View>
+      ) : (
+        cells.map(({ heading, figure }) => <ResultLine key={heading} label={heading} figure={figure} />)
+      )}
     </View>
   );
 });
@@ -81,8 +100,8 @@ const paint = (palette: Palette) =>
   StyleSheet.create({
     row: { gap: SPACE.xs, paddingVertical: SPACE.s, borderBottomWidth: 1, borderColor: palette.hairline },
     lead: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
-    payment: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+    payment: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
     cells: { flexDirection: 'row', gap: SPACE.s },
-    cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+    cell: { flex: 1, minWidth: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
     firstCell: { textAlign: 'left' },
   });
