@@ -6,6 +6,8 @@ import {
   integer,
   isOne,
   powerOfTen,
+  quotient,
+  remainder,
   shift,
   signOf,
   toDouble,
@@ -89,8 +91,8 @@ export class Decimal {
 
   /** Adds, given a factor that both denominators have. It keeps a long sum from growing. */
   addSharing(other: Decimal, shared: Integer): Decimal {
-    const mine = isOne(shared) ? this.den : this.den.divide(shared);
-    const theirs = isOne(shared) ? other.den : other.den.divide(shared);
+    const mine = isOne(shared) ? this.den : quotient(this.den, shared);
+    const theirs = isOne(shared) ? other.den : quotient(other.den, shared);
     return new Decimal(this.num.multiply(theirs).add(other.num.multiply(mine)), this.den.multiply(theirs));
   }
 
@@ -136,14 +138,14 @@ export class Decimal {
   }
 
   isWhole(): boolean {
-    return isOne(this.den) || signOf(this.num.mod(this.den)) === 0;
+    return isOne(this.den) || signOf(remainder(this.num, this.den)) === 0;
   }
 
   /** The nearest whole number, with halves going away from zero. */
   nearestInteger(): Integer {
     if (isOne(this.den)) return this.num;
     const twice = shift(this.num, 1);
-    return (this.sign < 0 ? twice.subtract(this.den) : twice.add(this.den)).divide(shift(this.den, 1));
+    return quotient(this.sign < 0 ? twice.subtract(this.den) : twice.add(this.den), shift(this.den, 1));
   }
 
   /** Rounds half away from zero. */
@@ -160,7 +162,7 @@ export class Decimal {
   /** In lowest terms, unless those would be long too (see `REDUCING_STEPS`). */
   reduced(): Decimal {
     const factor = isOne(this.den) ? INT_1 : commonFactor(this.num, this.den, REDUCING_STEPS);
-    return isOne(factor) ? this : new Decimal(this.num.divide(factor), this.den.divide(factor));
+    return isOne(factor) ? this : new Decimal(quotient(this.num, factor), quotient(this.den, factor));
   }
 
   /** Plain ASCII with exactly `places` decimals, rounded half away from zero. Never `-0`. */

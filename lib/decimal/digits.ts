@@ -1,6 +1,6 @@
 /** Rounds an exact number to the digits that are shown, as plain ASCII: `-1234.5`, `1.5E-9`. */
 import type { Decimal } from './decimal';
-import { bitLength, INT_1, powerOfTen, shift, signOf, type Integer, type Sign } from './integer';
+import { bitLength, INT_1, powerOfTen, quotient, shift, signOf, type Integer, type Sign } from './integer';
 
 export interface Digits {
   text: string;
@@ -17,7 +17,7 @@ const MIN_MANTISSA_PLACES = 2;
 function scaleAndRound(value: Decimal, places: number): { units: Integer; rounding: Sign } {
   const num = places > 0 ? value.num.abs().multiply(powerOfTen(places)) : value.num.abs();
   const den = places < 0 ? value.den.multiply(powerOfTen(-places)) : value.den;
-  const units = num.divide(den);
+  const units = quotient(num, den);
   const rest = num.subtract(units.multiply(den));
   if (signOf(rest) === 0) return { units, rounding: 0 };
   return shift(rest, 1).geq(den) ? { units: units.add(INT_1), rounding: 1 } : { units, rounding: -1 };

@@ -23,6 +23,7 @@ export const integer = (value: number | string): Integer => bigInt(BigInt(value)
 export const INT_0 = integer(0);
 export const INT_1 = integer(1);
 export const INT_2 = integer(2);
+export const INT_3 = integer(3);
 const INT_10 = integer(10);
 
 export function signOf(n: Integer): Sign {
@@ -57,7 +58,7 @@ export function shift(n: Integer, by: number): Integer {
 /** The next term of a series: a × b / 2^bits, rounded down, then over `divisor` > 0, rounded toward 0. */
 export function seriesTerm(a: Integer, b: Integer, bits: number, divisor: number): Integer {
   const product = ((a as Wrapped).value * (b as Wrapped).value) >> (COUNTS[bits] ?? BigInt(bits));
-  return bigInt(product / (COUNTS[divisor] ?? BigInt(divisor)));
+  return bigInt(divided(product, COUNTS[divisor] ?? BigInt(divisor)));
 }
 
 const POWERS_OF_TWO = COUNTS.map((count) => 1n << count);
@@ -77,8 +78,9 @@ export function areShort(signed: Integer, positive: Integer): boolean {
 }
 
 /** The number of bits in |n|; 0 for 0. */
-export function bitLength(n: Integer): number {
-  const value = (n as Wrapped).value;
+export const bitLength = (n: Integer) => lengthOf((n as Wrapped).value);
+
+function lengthOf(value: bigint): number {
   let top = value < 0n ? -value : value;
   let length = 0;
   // Cut a long number down to the table, then search the table.
@@ -94,6 +96,57 @@ export function bitLength(n: Integer): number {
     if (top >= (POWERS_OF_TWO[rest + step - 1] as bigint)) rest += step;
   }
   return length + rest;
+}
+
+/** The engine divides a dividend of up to this many bits itself. */
+const PLAIN_BITS = 1024;
+const PLAIN = 1n << BigInt(PLAIN_BITS);
+const MINUS_PLAIN = -PLAIN;
+
+/**
+ * a / b and its remainder, for 0 ≤ a < 2^aBits and b of `bBits` bits. Hermes divides bit by bit, at a cost that
+ * grows with the square of the dividend's length, so a long division is cut into short ones and products.
+ */
+function longDivision(a: bigint, aBits: number, b: bigint, bBits: number): [bigint, bigint] {
+  if (a < b) return [0n, a];
+  const quotientBits = aBits - bBits + 1;
+  const spare = bBits - quotientBits - 32;
+  if (aBits > PLAIN_BITS && spare <= 0) {
+    // Each half of the quotient in turn.
+    const half = quotientBits >> 1;
+    const by = BigInt(half);
+    const top = a >> by;
+    const [high, carried] = longDivision(top, aBits - half, b, bBits);
+    const [low, rest] = longDivision(a - ((top - carried) << by), bBits + half, b, bBits);
+    return [(high << by) + low, rest];
+  }
+  // The leading bits give the quotient, or one more.
+  const by = BigInt(Math.max(0, spare));
+  const guess = aBits > PLAIN_BITS ? longDivision(a >> by, aBits - spare, b >> by, bBits - spare)[0] : a / b;
+  const rest = a - guess * b;
+  return rest < 0n ? [guess - 1n, rest + b] : [guess, rest];
+}
+
+const isPlain = (value: bigint) => value < PLAIN && value > MINUS_PLAIN;
+const size = (value: bigint) => (value < 0n ? -value : value);
+const divideSizes = (a: bigint, b: bigint) => longDivision(size(a), lengthOf(a), size(b), lengthOf(b));
+
+function divided(a: bigint, b: bigint): bigint {
+  if (isPlain(a) || b === 0n) return a / b;
+  const [result] = divideSizes(a, b);
+  return a < 0n === b < 0n ? result : -result;
+}
+
+/** a / b, rounded toward 0. */
+export const quotient = (a: Integer, b: Integer): Integer =>
+  bigInt(divided((a as Wrapped).value, (b as Wrapped).value));
+
+/** What `quotient` leaves, with the sign of a. */
+export function remainder(a: Integer, b: Integer): Integer {
+  const { value } = a as Wrapped;
+  if (isPlain(value) || signOf(b) === 0) return a.mod(b);
+  const [, rest] = divideSizes(value, (b as Wrapped).value);
+  return bigInt(value < 0n ? -rest : rest);
 }
 
 /** An estimate of log₂|n|, good to about 15 digits. */
@@ -123,7 +176,7 @@ export function powerOfTen(exponent: number): Integer {
 export function commonFactor(a: Integer, b: Integer, maxSteps: number): Integer {
   for (let step = 0; signOf(b) !== 0; step++) {
     if (step === maxSteps || isOne(b)) return INT_1;
-    const rest = a.mod(b);
+    const rest = remainder(a, b);
     a = b;
     b = rest;
   }
@@ -141,11 +194,8 @@ export function floorRoot(n: Integer, degree: number): Integer {
       ? integer(Math.ceil(Math.pow(2, log2(n) / degree) * (1 + 1e-12)))
       : shift(floorRoot(shift(n, -half * degree), degree).add(INT_1), half);
   for (;;) {
-    const quotient = n.divide(degree === 2 ? root : root.pow(degree - 1));
-    if (quotient.geq(root)) return root;
-    root = root
-      .multiply(degree - 1)
-      .add(quotient)
-      .divide(degree);
+    const other = quotient(n, degree === 2 ? root : root.pow(degree - 1));
+    if (other.geq(root)) return root;
+    root = quotient(root.multiply(degree - 1).add(other), integer(degree));
   }
 }

@@ -2,7 +2,7 @@ import bigInt from 'big-integer';
 import * as fc from 'fast-check';
 
 import { Decimal, localize, styleOfLocale } from '@/lib/decimal';
-import { bitLength, floorRoot } from '@/lib/decimal/integer';
+import { bitLength, floorRoot, quotient, remainder } from '@/lib/decimal/integer';
 
 const huge = fc.bigInt({ min: -(2n ** 3000n), max: 2n ** 3000n });
 const anyDecimal = fc.tuple(fc.bigInt(), fc.bigInt({ min: 1n })).map(([num, den]) => Decimal.from(`${num}/${den}`));
@@ -74,3 +74,19 @@ test.each([
   ['en-IN', '−12,34,567.8912'],
   ['ar-EG', '−1٬234٬567٫8912'],
 ])('%s writes %s', (tag, expected) => expect(localize('-1234567.8912', styleOfLocale(tag))).toBe(expected));
+
+test('a long division agrees with the engine’s own', () => {
+  // Runs of ones and zeros are where a guess from the leading bits goes wrong.
+  const anyLength = fc
+    .tuple(huge, fc.nat(9000), fc.bigInt({ min: -2n, max: 2n }), fc.nat(3000))
+    .map(([digits, up, nudge, down]) => ((digits >> BigInt(down)) << BigInt(up)) + nudge);
+  fc.assert(
+    fc.property(anyLength, anyLength, fc.bigInt({ min: -1n, max: 1n }), (a, b, nudge) => {
+      fc.pre(b !== 0n);
+      for (const dividend of [a, a * b + nudge]) {
+        const results = [quotient, remainder].map((divide) => divide(bigInt(dividend), bigInt(b)).value);
+        expect(results).toEqual([dividend / b, dividend % b]);
+      }
+    }),
+  );
+});

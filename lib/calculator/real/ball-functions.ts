@@ -2,7 +2,7 @@
  * Elementary functions of a ball. Each takes the midpoint through a series and widens the radius
  * by the function's steepest slope, or is built from those that do.
  */
-import { floorRoot, INT_0, INT_1, INT_2, shift } from '@/lib/decimal/integer';
+import { floorRoot, INT_0, INT_1, INT_2, quotient, shift } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import { productCost } from './budget';
@@ -79,5 +79,5 @@ export function ballRoot(x: Ball, degree: number, { bits, budget }: Pass): Ball 
   const exponent = Math.floor(x.magnitude / degree) - bits;
   const root = floorRoot(shift(x.mid, x.exponent - exponent * degree), degree);
   // A root's relative error is at most that of its argument.
-  return new Ball(root, root.add(INT_1).multiply(x.radius).divide(x.mid).add(INT_2), exponent);
+  return new Ball(root, quotient(root.add(INT_1).multiply(x.radius), x.mid).add(INT_2), exponent);
 }

@@ -1,7 +1,17 @@
 import { Decimal } from '@/lib/decimal/decimal';
-import { bitLength, INT_0, INT_1, INT_2, integer, shift, signOf, toDouble, type Integer } from '@/lib/decimal/integer';
-
-const INT_3 = integer(3);
+import {
+  bitLength,
+  INT_0,
+  INT_1,
+  INT_2,
+  INT_3,
+  integer,
+  quotient,
+  shift,
+  signOf,
+  toDouble,
+  type Integer,
+} from '@/lib/decimal/integer';
 
 /**
  * An approximation with its error bound: the true value lies within (mid ± radius) × 2^exponent.
@@ -34,7 +44,7 @@ export class Ball {
     const denBits = bitLength(den);
     const cut = Math.max(0, denBits - bits - 8);
     const scale = bits - bitLength(num) + denBits;
-    return new Ball(shift(num, scale - cut).divide(cut > 0 ? shift(den, -cut) : den), INT_3, -scale);
+    return new Ball(quotient(shift(num, scale - cut), cut > 0 ? shift(den, -cut) : den), INT_3, -scale);
   }
 
   /** A point close to `guess`, to start from. How close it is affects speed alone. */
@@ -111,9 +121,9 @@ export class Ball {
   /** `other` is clear of zero. */
   divide(other: Ball, bits: number): Ball {
     const by = Math.max(0, bits + other.magnitude - other.exponent - this.magnitude + this.exponent);
-    const mid = shift(this.mid, by).divide(other.mid);
+    const mid = quotient(shift(this.mid, by), other.mid);
     const spread = shift(this.radius, by).add(mid.abs().add(INT_1).multiply(other.radius));
-    const radius = spread.divide(other.mid.abs().subtract(other.radius)).add(INT_2);
+    const radius = quotient(spread, other.mid.abs().subtract(other.radius)).add(INT_2);
     return new Ball(mid, radius, this.exponent - other.exponent - by);
   }
 }

@@ -1,20 +1,30 @@
 /** π, ln 2 and ln 10, kept at the highest precision asked for so far. */
-import { INT_0, INT_1, INT_2, integer, shift, signOf, type Integer } from '@/lib/decimal/integer';
+import { INT_0, INT_1, INT_2, integer, quotient, shift, signOf, type Integer } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import type { Budget } from './budget';
 
-/** Each term is off by under 3 units, and no constant sums over 2^18 of them, weights included. */
+/** Each block is off by under 3 units, and no constant sums over 2^18 of them, weights included. */
 const GUARD_BITS = 24;
+
+/** So many terms are added as one short fraction, which saves as many long divisions. */
+const BLOCK = 64;
 
 /** atan(1/n) or atanh(1/n), times 2^bits. */
 function inverseSeries(n: number, bits: number, alternating: boolean): Integer {
   const ratio = integer(alternating ? -n * n : n * n);
+  const blockRatio = ratio.pow(BLOCK);
   let sum = INT_0;
-  let power = shift(INT_1, bits).divide(n);
-  for (let k = 1; signOf(power) !== 0; k += 2) {
-    sum = sum.add(power.divide(k));
-    power = power.divide(ratio);
+  let power = quotient(shift(INT_1, bits), integer(n));
+  for (let first = 1; signOf(power) !== 0; first += 2 * BLOCK) {
+    // 1/k + (1/(k+2) + (…)/ratio)/ratio, from the inside out.
+    let [num, den] = [INT_0, INT_1];
+    for (let k = first + 2 * (BLOCK - 1); k >= first; k -= 2) {
+      den = den.multiply(ratio);
+      [num, den] = [num.multiply(k).add(den), den.multiply(k)];
+    }
+    sum = sum.add(quotient(power.multiply(num), den));
+    power = quotient(power, blockRatio);
   }
   return sum;
 }
@@ -27,7 +37,8 @@ function constant(name: string, alternating: boolean, terms: readonly (readonly 
   return (bits: number, budget: Budget): Ball => {
     budget.spendOnce(name, bits * termsPerBit * (250 + bits / 9));
     if (bits + GUARD_BITS > knownBits) {
-      knownBits = bits + GUARD_BITS;
+      // With some to spare, so that a slightly longer need does not start again.
+      knownBits = Math.ceil(bits * 1.125) + GUARD_BITS;
       known = terms.reduce(
         (sum, [weight, n]) => sum.add(inverseSeries(n, knownBits, alternating).multiply(weight)),
         INT_0,

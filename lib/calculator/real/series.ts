@@ -5,7 +5,17 @@
  * fewer than 2^12 terms; the guard bits cover that, and whatever undoing the argument reduction
  * multiplies it by. Dropping the guard bits costs the other unit.
  */
-import { bitLength, INT_1, seriesTerm, shift, signOf, type Integer } from '@/lib/decimal/integer';
+import {
+  bitLength,
+  INT_1,
+  INT_3,
+  integer,
+  quotient,
+  seriesTerm,
+  shift,
+  signOf,
+  type Integer,
+} from '@/lib/decimal/integer';
 
 import { productCost, type Budget } from './budget';
 
@@ -39,7 +49,7 @@ export function sinSeries(x: Integer, scale: number, budget: Budget): Integer {
   const bits = scale + guard;
   const cost = productCost(length + guard);
   let sum = shift(x, guard);
-  for (let i = 0; i < thirds; i++) sum = sum.divide(3);
+  for (let i = 0; i < thirds; i++) sum = quotient(sum, INT_3);
   const ratio = shift(sum.square(), -bits).negate();
   for (let k = 2, term = sum; signOf(term) !== 0; k += 2) {
     budget.spend(cost);
@@ -63,7 +73,7 @@ export function oddSeries(x: Integer, scale: number, alternating: boolean, budge
   for (let k = 3, power = sum, term = sum; signOf(term) !== 0; k += 2) {
     budget.spend(cost);
     power = shift(power.multiply(ratio), -bits);
-    term = power.divide(k);
+    term = quotient(power, integer(k));
     sum = sum.add(term);
   }
   return shift(sum, -GUARD_BITS);
