@@ -73,6 +73,15 @@ test.describe('with a camera', () => {
     await expect(page.getByText('Needs a connection')).toBeHidden();
   });
 
+  test('a picture of 2x + 3 = 11 goes through the real server and shows x = 4 with steps', async ({ page }) => {
+    test.slow();
+    await pick(page, PROBLEM);
+    await tap(page, 'Send');
+    await expect(page.getByTestId('figure')).toHaveText('x = 4', { timeout: 30_000 });
+    await expect(page.getByTestId('problem')).toHaveText('2x + 3 = 11');
+    await expect(page.getByRole('listitem')).toContainText(['2x = 8', 'x = 4']);
+  });
+
   test('the camera sends what lay under its frame, and no other host is called', async ({ page, standIn }) => {
     const hosts = new Set();
     page.on('request', (request) => request.url().startsWith('http') && hosts.add(new URL(request.url()).hostname));

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import Constants from 'expo-constants';
 
 import { fileForUpload } from '@/services/files';
 import { resetStores } from '@/store/create-store';
@@ -77,6 +78,21 @@ test.each([
   standIn.reply = 'sample';
   await solveScan(scan);
   expect(await restart()).toMatchObject([{ id: scan.id, status: 'done', solution: SAMPLE }]);
+});
+
+test.each([
+  [undefined, 'http://127.0.0.1:8787'],
+  ['dev-machine.test:8081', 'http://dev-machine.test:8787'],
+])('with no build setting and the bundle served by %s, the server is %s', async (hostUri, address) => {
+  delete process.env.EXPO_PUBLIC_SOLVE_URL;
+  Constants.expoConfig = { hostUri };
+  let asked;
+  axios.interceptors.request.use((config) => {
+    asked = config.baseURL;
+    throw new Error('Stopped before it is sent');
+  });
+  await scanWith('sample');
+  expect(asked).toBe(address);
 });
 
 test('a request is given 30 s, and then fails', async () => {
