@@ -22,16 +22,13 @@ interface Props extends TextProps {
 /** A large figure that shrinks to fit its line. Below a legible size it wraps, so that no digit is cut. */
 export function Figure({ children, largest, style, ...text }: Props) {
   const [width, setWidth] = useState(240);
+  const fitting = children.split('\n').map((line) => fittingSize(line, width));
   return (
     <View style={styles.room} onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}>
       <Text
         {...text}
         allowFontScaling={false}
-        style={[
-          styles.figure,
-          style,
-          { fontSize: Math.max(SMALLEST, Math.min(largest, fittingSize(children, width))) },
-        ]}
+        style={[styles.figure, style, { fontSize: Math.max(SMALLEST, Math.min(largest, ...fitting)) }]}
       >
         {children}
       </Text>
