@@ -179,6 +179,21 @@ test.describe('with a camera', () => {
     expect(last.installId).toBe(first.installId);
   });
 
+  test('each root of an answer has its own line', async ({ page, standIn }) => {
+    standIn.reply = [
+      200,
+      {
+        problemText: 'x² − 2x = 1',
+        steps: ['Complete the square: (x − 1)² = 2'],
+        answer: 'x = 1 + √(2) or x = 1 − √(2)',
+      },
+    ];
+    await pick(page, PROBLEM);
+    await tap(page, 'Send');
+    await expect(page.getByTestId('figure')).toHaveText(/^x = 1 \+ √\(2\)\nor x = 1 − √\(2\)$/);
+    await page.screenshot({ path: 'test-results/shots/scan-roots.png' });
+  });
+
   test('past scans can be deleted, one by one or with all data', async ({ page, standIn }) => {
     await pick(page, PROBLEM);
     await send(page, standIn);

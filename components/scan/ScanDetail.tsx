@@ -57,7 +57,7 @@ export function ScanDetail({ scan }: { scan: ScanRecord }) {
           <Steps steps={scan.solution.steps} />
           <ResultCard
             caption="Answer"
-            figure={scan.solution.answer}
+            figure={scan.solution.answer.replaceAll(' or ', '\nor ')}
             sentence="Check that the problem was read as it is printed."
           />
         </>
