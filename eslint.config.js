@@ -16,7 +16,7 @@ const layering = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results'] },
+  { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results', '**/*.generated.js'] },
   expo,
   ...layering,
   {

@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+
+// A widget press or a watch message can start the app with no screen, so this does not wait for one.
+import './widgets/start';

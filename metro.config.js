@@ -1,7 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const feed = require('./constants/rates-feed.json');
+const { buildWidget } = require('./scripts/build-widget');
 const relayRates = require('./scripts/relay-rates');
+
+buildWidget();
 
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly on web.

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 
+import { RefusedClocks } from '@/components/RefusedClocks';
 import { useLaunch } from '@/components/use-launch';
 import { PaletteContext } from '@/components/use-look';
 import { paletteOf } from '@/constants/themes';
@@ -23,6 +24,7 @@ export default function AppLayout() {
           contentStyle: { backgroundColor: palette.page },
         }}
       />
+      <RefusedClocks />
     </PaletteContext>
   );
 }

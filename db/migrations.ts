@@ -52,4 +52,5 @@ export const MIGRATIONS = [
    CREATE INDEX shiftsByStart ON shifts (startAt);
    CREATE INDEX shiftsByJob ON shifts (jobId, endAt);
    CREATE UNIQUE INDEX runningShifts ON shifts (jobId) WHERE endAt IS NULL;`,
+  `CREATE TABLE inbox (id TEXT PRIMARY KEY) WITHOUT ROWID;`,
 ];

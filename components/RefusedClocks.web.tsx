@@ -1,0 +1,2 @@
+/** The web has no widget to take clock events from. */
+export const RefusedClocks = () => null;

@@ -1,0 +1,18 @@
+import type { CalcSettings } from '@/lib/calculator';
+import type { NumberStyle } from '@/lib/decimal';
+import type { Entitlement } from '@/lib/premium';
+
+/** All that the widgets and the watch need of the app. It is plain JSON. */
+export interface Setup {
+  /** See `isWiped`. */
+  epoch: number;
+  settings: CalcSettings;
+  style: NumberStyle;
+  /** The chosen theme. With the app closed, a widget sees a lapse by `entitlement`. */
+  themeId: number;
+  entitlement: Pick<Entitlement, 'kind' | 'expiresAt'>;
+  /** The running or last-used job. */
+  job?: { id: string; name: string; isRunning: boolean };
+  /** Whether a refused clock event is waiting in the app. */
+  hasRefusals: boolean;
+}
