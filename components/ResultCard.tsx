@@ -16,12 +16,14 @@ interface Props {
   figure?: string;
   /** Under the figure: what it means, or what is still needed. */
   sentence?: string;
+  /** For a figure that changes by itself, which a screen reader should not keep announcing. */
+  ticks?: boolean;
   /** Further figures, as `ResultLine`s. */
   children?: ReactNode;
 }
 
 /** One large figure, copied by a tap. */
-export function ResultCard({ caption, figure, sentence, children }: Props) {
+export function ResultCard({ caption, figure, sentence, ticks, children }: Props) {
   const [styles, palette] = useLook(paint);
   const [copy, outcome] = useCopy();
   return (
@@ -42,7 +44,7 @@ export function ResultCard({ caption, figure, sentence, children }: Props) {
             {outcome && <Txt kind="caption">{outcome}</Txt>}
             <Ionicons aria-hidden name="copy-outline" size={16} color={palette.textSoft} />
           </View>
-          <Figure testID="figure" aria-live="polite" largest={40} style={styles.figure}>
+          <Figure testID="figure" aria-live={ticks ? 'off' : 'polite'} largest={40} style={styles.figure}>
             {figure}
           </Figure>
         </Pressable>

@@ -155,3 +155,9 @@ export const CURRENCY_NAMES: Record<string, string> = {
   ZMW: 'Zambian Kwacha',
   ZWG: 'Zimbabwean Gold',
 };
+
+/** A currency as a picker lists it. */
+export function currencyChoice(code: string) {
+  const name = CURRENCY_NAMES[code];
+  return { value: code, label: name ? `${code} · ${name}` : code };
+}

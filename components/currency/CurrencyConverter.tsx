@@ -1,4 +1,4 @@
-import { CURRENCY_NAMES } from '@/constants/currencies';
+import { currencyChoice } from '@/constants/currencies';
 import { describeRates } from '@/lib/currency/freshness';
 import { crossRate, currenciesOf, exchange, type RateSet } from '@/lib/currency/rate-set';
 import { notNegative } from '@/lib/tools/rules';
@@ -13,11 +13,6 @@ import { PickerPair } from '../tools/PickerPair';
 import { equation, useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
 import { Txt } from '../Txt';
-
-function choiceOf(code: string) {
-  const name = CURRENCY_NAMES[code];
-  return { value: code, label: name ? `${code} · ${name}` : code };
-}
 
 export function CurrencyConverter({ set, now }: { set: RateSet; now: Date }) {
   const figures = useFigures();
@@ -34,7 +29,7 @@ export function CurrencyConverter({ set, now }: { set: RateSet; now: Date }) {
       <Card>
         <NumberField label="Amount" unit={from} {...amount.field} />
         <PickerPair
-          options={codes.map(choiceOf)}
+          options={codes.map(currencyChoice)}
           {...{ from, to, errorOf }}
           onChange={(lastFromCurrency, lastToCurrency) => changeSettings({ lastFromCurrency, lastToCurrency })}
         />
