@@ -24,6 +24,14 @@ export async function selectJob(db: SQLiteDatabase, id: string): Promise<Job | u
   return row ? jobOfRow(row) : undefined;
 }
 
+/** The job of the shift that was added last, or else the oldest job. */
+export async function selectLastUsedJob(db: SQLiteDatabase): Promise<Job | undefined> {
+  const row = await db.getFirstAsync<JobRow>(
+    'SELECT * FROM jobs ORDER BY id = (SELECT jobId FROM shifts ORDER BY rowid DESC LIMIT 1) DESC, rowid LIMIT 1',
+  );
+  return row ? jobOfRow(row) : undefined;
+}
+
 export async function upsertJob(db: SQLiteDatabase, { id, name, colour, createdAt, rules }: Job): Promise<void> {
   const row: JobRow = { id, name, colour, createdAt, ...rulesToText(rules) };
   const columns = Object.keys(row);

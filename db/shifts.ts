@@ -62,6 +62,10 @@ export const selectShiftsReaching = (db: SQLiteDatabase, jobId: string, { start,
 export const selectEarlierThatDay = (db: SQLiteDatabase, jobId: string, start: Instant) =>
   selectShiftsReaching(db, jobId, { start: startOfDay(start).getTime(), end: start });
 
+/** The job's shift that ended last, leaving out those planned for after `now`. */
+export const selectLastShift = async (db: SQLiteDatabase, jobId: string, now: Instant) =>
+  (await select(db, 'jobId = ? AND endAt <= ? ORDER BY endAt DESC LIMIT 1', jobId, now))[0];
+
 export async function countShifts(db: SQLiteDatabase, jobId: string): Promise<number> {
   const row = await db.getFirstAsync<{ count: number }>('SELECT count(*) AS count FROM shifts WHERE jobId = ?', jobId);
   return row?.count ?? 0;

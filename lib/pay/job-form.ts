@@ -7,7 +7,7 @@ import { Decimal } from '@/lib/decimal';
 import { rulesToText, type RulesText } from './rules';
 import type { Job } from './types';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 export type JobForm = Record<keyof RulesText | 'name' | 'colour', string>;
 export type JobErrors = Partial<Record<keyof JobForm, string>>;

@@ -2,16 +2,19 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getYear } from 'date-fns/getYear';
 import { parseISO } from 'date-fns/parseISO';
+import { z } from 'zod';
 
 import { breaksEndedAt } from './punch';
-import { spanUntil } from './spans';
+import { paidSpans, secondsIn, spanUntil } from './spans';
 import type { Instant, OpenSpan, ShiftTimes } from './types';
 import { describeDay, describeMoment } from './wording';
 
-export const MAX_NOTE_LENGTH = 500;
-export const MAX_SHIFT_DAYS = 366;
+const MAX_NOTE_LENGTH = 500;
+const MAX_SHIFT_DAYS = 366;
+const NEW_BREAK_MINUTES = 30;
 const [FIRST_YEAR, LAST_YEAR] = [2000, 2099];
 
 /** Dates are `yyyy-MM-dd` and times `HH:mm:ss`, so both compare as text. */
@@ -59,14 +62,26 @@ function spanFormOf({ start, end }: OpenSpan): SpanForm & { date: string } {
   return { ...form, end: timeOf(end), endDate: isImplied ? null : dateOf(end) };
 }
 
+function breakFormOf(pause: OpenSpan, shift: Pick<ShiftForm, 'date' | 'start'>): SpanForm {
+  const form = spanFormOf(pause);
+  return dateOfNext(form.start, shift.date, shift.start) === form.date ? { ...form, date: null } : form;
+}
+
+export const noteProblem = (note: string) =>
+  [...note.trim()].length > MAX_NOTE_LENGTH ? `Use at most ${MAX_NOTE_LENGTH} characters` : undefined;
+
+/** `date` comes from a link, so anything but a date means today. */
+export const blankShiftForm = (date: string | undefined, now: Instant): ShiftForm => ({
+  date: z.iso.date().safeParse(date).data ?? dateOf(now),
+  start: '09:00:00',
+  end: '17:00:00',
+  endDate: null,
+  breaks: [],
+});
+
 export function shiftFormOf(times: ShiftTimes): ShiftForm {
   const shift = spanFormOf(times);
-  const breaks = times.breaks
-    .map(spanFormOf)
-    .map((pause) =>
-      dateOfNext(pause.start, shift.date, shift.start) === pause.date ? { ...pause, date: null } : pause,
-    );
-  return { ...shift, breaks };
+  return { ...shift, breaks: times.breaks.map((pause) => breakFormOf(pause, shift)) };
 }
 
 /** The instant, or why there is none. */
@@ -118,4 +133,21 @@ export function readShiftForm(form: ShiftForm, now: Instant): ShiftReading {
 
   const times = { ...span, breaks: breaks.sort((a, b) => a.start - b.start) };
   return { ok: true, times: span.end === null ? times : { ...times, breaks: breaksEndedAt(times, span.end) } };
+}
+
+/** A break to start from: up to half an hour, in the middle of the longest stretch of work. */
+export function newBreakFor(form: ShiftForm, now: Instant): SpanForm {
+  const read = readShiftForm(form, now);
+  const stretches = read.ok ? paidSpans(read.times.breaks, spanUntil(read.times, now)) : [];
+  const [longest] = stretches.sort((a, b) => secondsIn(b) - secondsIn(a));
+  if (!longest) return { date: null, start: form.start, end: form.start, endDate: null };
+  const middle = Math.floor((longest.start + longest.end) / 2 / millisecondsInMinute) * millisecondsInMinute;
+  const start = Math.max(longest.start, middle);
+  return breakFormOf({ start, end: Math.min(longest.end, start + NEW_BREAK_MINUTES * millisecondsInMinute) }, form);
+}
+
+/** Says so when a span does not end on the day that it starts. */
+export function describeEndDay(span: SpanForm, shift: ShiftForm): string | undefined {
+  if (span.end === null || span.endDate !== null || span.end >= span.start) return undefined;
+  return `Ends the next day, ${describeDay(parseISO(endDateOf(span, shift)).getTime())}`;
 }

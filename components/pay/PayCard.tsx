@@ -1,0 +1,29 @@
+import { ResultCard, ResultLine } from '@/components/ResultCard';
+import type { Pay } from '@/lib/pay/types';
+import { describeLength } from '@/lib/pay/wording';
+
+import { usePayFigures } from './use-pay-figures';
+
+interface Props {
+  caption: string;
+  sentence: string;
+  pay: Pay;
+  currency: string;
+  ticks?: boolean;
+}
+
+/** A shift's earnings, with its time and pay in each band. */
+export function PayCard({ pay, currency, ...card }: Props) {
+  const figures = usePayFigures();
+  return (
+    <ResultCard {...card} figure={figures.money(pay.earnings, currency)}>
+      {pay.bands.map((band) => (
+        <ResultLine
+          key={band.band}
+          label={`${figures.band(band)} · ${describeLength(band.seconds)}`}
+          figure={figures.money(band.amount, currency)}
+        />
+      ))}
+    </ResultCard>
+  );
+}

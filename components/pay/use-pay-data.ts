@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+
+import { payChanged, usePay } from '@/store/pay';
+
+export interface PayData<T> {
+  /** Undefined until it has been read. */
+  data?: T;
+  /** Set if the latest read failed. */
+  retry?: () => void;
+}
+
+/** Reads again whenever pay data changes. With `once`, what an editor opened with stays as it is. Memoise `read`. */
+export function usePayData<T>(read: () => Promise<T>, { once = false } = {}): PayData<T> {
+  const [latest, setLatest] = useState<PayData<T> & { read: typeof read }>();
+  const current = latest?.read === read ? latest : {};
+  const isSettled = once && 'data' in current;
+  const version = usePay((pay) => pay.version);
+
+  useEffect(() => {
+    if (isSettled) return;
+    let isWanted = true;
+    read().then(
+      (data) => isWanted && setLatest({ read, data }),
+      () => isWanted && setLatest({ read, retry: payChanged }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [read, version, isSettled]);
+
+  return current;
+}
