@@ -1,5 +1,6 @@
 import type { RefusedClock } from '@/db/inbox';
 import { describeMoment } from '@/lib/pay/wording';
+import { deviceHourCycle } from '@/services/calendar';
 import { dismissRefusals, useInbox } from '@/store/inbox';
 
 import { Button } from './Button';
@@ -10,7 +11,7 @@ import { Txt } from './Txt';
 function describe({ press, reason }: RefusedClock): string {
   if (!press) return `A press of the clock button: ${reason}`;
   const job = press.jobName ? ` for ${press.jobName}` : '';
-  return `Clock ${press.direction}${job}, ${describeMoment(press.at)}: ${reason}`;
+  return `Clock ${press.direction}${job}, ${describeMoment(press.at, deviceHourCycle)}: ${reason}`;
 }
 
 /** The widget's clock events that the inbox refused. They come back at every launch until they are dismissed. */
