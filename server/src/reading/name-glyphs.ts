@@ -5,15 +5,17 @@
 import { heightOf, widthOf } from './box';
 import { glyphOf, glyphsOf, type Glyph, type Item } from './layout';
 import { markOf } from './mark';
-import type { Character, Recogniser } from './recogniser';
+import type { Models } from './models';
+import type { Character } from './recogniser';
 import { Strip, STRIP_HEIGHT } from './strip';
 
-/** Ways to set the strip, in pixels. A glyph is named once two of them agree and none reads it otherwise. */
+/** Who reads the strip, and how it is set in pixels. A glyph is named once two of them agree and none reads it otherwise. */
 const SETTINGS = [
-  { height: 32, gap: 7 },
-  { height: 26, gap: 10 },
-  { height: 38, gap: 5 },
-];
+  { model: 'latin', height: 32, gap: 7 },
+  { model: 'wide', height: 30, gap: 7 },
+  { model: 'latin', height: 26, gap: 10 },
+  { model: 'latin', height: 38, gap: 5 },
+] as const;
 const MARGIN = 12;
 const CONFIDENT = 0.85;
 /** Widths over heights. No digit is wider, and no two are narrower. */
@@ -28,10 +30,10 @@ const LOOKALIKES: Record<string, string> = {
 const fold = (text: string) => LOOKALIKES[text] ?? text.normalize('NFKC');
 
 /** The row with a `text` on each glyph that could be read with confidence. */
-export async function nameGlyphs(row: Item[], recogniser: Recogniser): Promise<Item[]> {
+export async function nameGlyphs(row: Item[], models: Models): Promise<Item[]> {
   const unnamed = (items: Item[]) => items.flatMap(glyphsOf).filter((glyph) => !glyph.text);
 
-  const first = await readSlots(unnamed(row), SETTINGS[0]!, recogniser);
+  const first = await readSlots(unnamed(row), SETTINGS[0]!, models);
   const parted = mapGlyphs(row, (glyph) => partTouching(glyph, first.get(glyph) ?? []));
   const glyphs = unnamed(parted);
   const readings = glyphs.every((glyph) => first.has(glyph)) ? [first] : [];
@@ -48,12 +50,12 @@ export async function nameGlyphs(row: Item[], recogniser: Recogniser): Promise<I
       : undefined;
   };
   for (const setting of SETTINGS.slice(readings.length))
-    if (!glyphs.every(nameOf)) readings.push(await readSlots(glyphs, setting, recogniser));
+    if (!glyphs.every(nameOf)) readings.push(await readSlots(glyphs, setting, models));
   return mapGlyphs(parted, (glyph) => [{ ...glyph, text: glyph.text ?? nameOf(glyph) }]);
 }
 
 /** The characters that fall on each glyph, with `x` as a share of its width. */
-async function readSlots(glyphs: Glyph[], { height, gap }: (typeof SETTINGS)[number], recogniser: Recogniser) {
+async function readSlots(glyphs: Glyph[], { model, height, gap }: (typeof SETTINGS)[number], models: Models) {
   let end = MARGIN - gap;
   const slots = glyphs.map((glyph) => {
     const scale = Math.min(height / heightOf(glyph), (5 * height) / widthOf(glyph));
@@ -64,7 +66,7 @@ async function readSlots(glyphs: Glyph[], { height, gap }: (typeof SETTINGS)[num
   const strip = new Strip(end + MARGIN);
   for (const { glyph, left, scale } of slots) strip.draw(glyph.mark, left, (STRIP_HEIGHT - height) / 2, scale);
 
-  const characters = await recogniser.read(strip, fold);
+  const characters = await models[model].read(strip, fold);
   return new Map(
     slots.map(({ glyph, left, right }) => [
       glyph,

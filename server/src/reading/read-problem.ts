@@ -5,8 +5,8 @@ import { findMarks } from './find-marks';
 import { inkOf } from './ink';
 import { glyphsOf, marksOf, type Item } from './layout';
 import { findLines, type Line } from './lines';
+import type { Models } from './models';
 import { nameGlyphs } from './name-glyphs';
-import type { Recogniser } from './recogniser';
 import { transcribe } from './transcribe';
 import { trimRow } from './trim';
 import { Unreadable } from './unreadable';
@@ -26,7 +26,7 @@ interface Candidate {
   isMaths: boolean;
 }
 
-export async function readProblem(picture: Picture, recogniser: Recogniser): Promise<Reading> {
+export async function readProblem(picture: Picture, models: Models): Promise<Reading> {
   const lines = findLines(findMarks(await inkOf(picture)), Math.max(picture.width, picture.height));
   const candidates: Candidate[] = [];
   const words: string[] = [];
@@ -36,13 +36,13 @@ export async function readProblem(picture: Picture, recogniser: Recogniser): Pro
     const marks = line.row.flatMap(marksOf);
     if (marks.filter((mark) => mark.isClipped).length > marks.length / 2 && lines.length > 1) continue;
 
-    const { text, row } = await readWording(line, recogniser);
+    const { text, row } = await readWording(line, models.wide);
     const isFlat = row.every((item) => item.kind === 'glyph');
     if (row.length === 0 || (isFlat && (isLabel(text) || (isDateOrPhone(text) && isTight(line))))) continue;
     if (hasWords(text) || row.flatMap(glyphsOf).length > MOST_GLYPHS) {
       words.push(isFlat ? text : `${text}1+1`);
     } else {
-      const named = await nameGlyphs(row, recogniser);
+      const named = await nameGlyphs(row, models);
       candidates.push({ line, row: named, isMaths: mentionsMaths(text) || looksLikeMaths(named, line.size) });
     }
   }

@@ -1,19 +1,7 @@
-/** PaddleOCR's PP-OCRv4 text recogniser (Apache-2.0), run as WebAssembly. */
-import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+/** A neural text recogniser with a CTC output, run as WebAssembly. */
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
-import { parse } from 'protobufjs';
 
-import { Strip, STRIP_HEIGHT } from './strip';
-
-const WEIGHTS = 'ch_PP-OCRv4_rec_infer.onnx';
-const SHA256 = '48fc40f24f6d2a207a2b1091d3437eb3cc3eb6b676dc3ef9c37384005483683b';
-
-/** The one field of an ONNX file that the runtime does not expose. It holds the alphabet. */
-const METADATA = parse(`syntax = "proto3";
-  message Entry { string key = 1; string value = 2; }
-  message Model { repeated Entry metadata = 14; }`).root.lookupType('Model');
+import { STRIP_HEIGHT, type Strip } from './strip';
 
 /** A character, where its middle is along the strip, and how likely it is from 0 to 1. */
 export interface Character {
@@ -31,14 +19,7 @@ export class Recogniser {
     private readonly alphabet: readonly string[],
   ) {}
 
-  static async load(folder: string): Promise<Recogniser> {
-    const path = join(folder, WEIGHTS);
-    const weights = await readFile(path);
-    if (createHash('sha256').update(weights).digest('hex') !== SHA256)
-      throw new Error(`${path} is not the expected file: its SHA-256 must be ${SHA256}.`);
-
-    const { metadata } = METADATA.toObject(METADATA.decode(weights)) as { metadata: { key: string; value: string }[] };
-    const characters = metadata.find((entry) => entry.key === 'character')!.value.split('\n');
+  static async load(weights: Uint8Array, characters: readonly string[]): Promise<Recogniser> {
     env.wasm.numThreads = 1;
     // Class 0 is "nothing here", and the class after the alphabet is the space.
     return new Recogniser(await InferenceSession.create(weights), ['', ...characters, ' ']);
