@@ -8,19 +8,12 @@ const LEAST_CONTRAST = 36;
 const EDGE = 0.16;
 const FAINTEST = 0.24;
 const LEAST_AREA = 6;
-/** More ink than this is a scene or a pattern, not writing. */
-const MOST_COVER = 0.4;
 
 export function findMarks({ width, height, pixels }: Picture): Mark[] {
-  const [darkest, grain, ground] = levelsOf(pixels, [100, pixels.length * 0.3, pixels.length * 0.5]) as [
-    number,
-    number,
-    number,
-  ];
+  const [darkest = 0, grain = 0, ground = 0] = levelsOf(pixels, [100, pixels.length * 0.3, pixels.length * 0.5]);
   const contrast = darkest - ground;
   if (contrast < LEAST_CONTRAST) return [];
   const edge = ground + Math.max(EDGE * contrast, 6 * (grain - ground));
-  if (pixels.filter((value) => value > edge).length > MOST_COVER * pixels.length) return [];
 
   /** Adds to `region`, nearest first, each neighbour that `claim` takes. */
   const grow = (region: number[], claim: (at: number, from: number) => boolean) => {
@@ -42,7 +35,7 @@ export function findMarks({ width, height, pixels }: Picture): Mark[] {
 
   const marks: Mark[] = [];
   for (let start = 0; start < pixels.length; start++) {
-    if (!take(seen, start, edge, 1)) continue;
+    if (pixels[start]! <= edge || !take(seen, start, edge, 1)) continue;
     const blot = grow([start], (at) => take(seen, at, edge, 1));
     const peak = blot.reduce((most, at) => Math.max(most, pixels[at]!), 0) - ground;
     if (peak < FAINTEST * contrast || peak < 1.4 * (edge - ground)) continue;
@@ -76,7 +69,7 @@ export function findMarks({ width, height, pixels }: Picture): Mark[] {
 /** For each count, the level that this many pixels reach. */
 function levelsOf(pixels: Uint8Array, counts: number[]): number[] {
   const histogram = new Uint32Array(256);
-  for (const value of pixels) histogram[value]!++;
+  for (let at = 0; at < pixels.length; at++) histogram[pixels[at]!]!++;
   return counts.map((count) => {
     let level = 255;
     for (let passed = histogram[level]!; passed < count && level > 0; passed += histogram[level]!) level--;

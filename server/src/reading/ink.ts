@@ -15,7 +15,7 @@ export async function inkOf(picture: Picture): Promise<Picture> {
   // A closing wipes out whatever is thinner than its window, and keeps the edge of a shadow where it is.
   const small = await shrink(upright, SHRINK);
   const radius = Math.ceil(Math.max(width, height) / SHRINK / 32);
-  const closed = spread(spread(small, radius, Math.max), radius, Math.min);
+  const closed = invert(brighten(invert(brighten(small, radius)), radius));
   const paper = await toPicture(toSharp(closed).resize(width, height, { fit: 'fill', kernel: 'linear' }));
 
   const pixels = new Uint8Array(width * height);
@@ -35,21 +35,21 @@ function shrink(picture: Picture, by: number): Promise<Picture> {
 
 /** Writing covers less than its ground does, so it is the side on which pixels stray furthest from the local median. */
 async function isLightOnDark(picture: Picture): Promise<boolean> {
-  const small = await shrink(picture, 8);
+  const small = await shrink(picture, 12);
   const shortEdge = Math.min(small.width, small.height);
-  const ground = await toPicture(toSharp(small).median(Math.min(25, shortEdge - 1 + (shortEdge % 2))));
+  const ground = await toPicture(toSharp(small).median(Math.min(17, shortEdge - 1 + (shortEdge % 2))));
   return small.pixels.reduce((skew, value, at) => skew + (value - ground.pixels[at]!) ** 3, 0) > 0;
 }
 
-/** Each pixel becomes the extreme of the square around it. */
-function spread(picture: Picture, radius: number, extreme: (a: number, b: number) => number): Picture {
+/** Each pixel becomes the brightest of the square around it. */
+function brighten(picture: Picture, radius: number): Picture {
   const alongRowsTransposed = ({ width, height, pixels }: Picture): Picture => {
     const result = new Uint8Array(pixels.length);
     for (let y = 0; y < height; y++) {
       for (let x = 0; x < width; x++) {
         let value = pixels[y * width + x]!;
         for (let near = Math.max(0, x - radius); near <= Math.min(width - 1, x + radius); near++)
-          value = extreme(value, pixels[y * width + near]!);
+          value = Math.max(value, pixels[y * width + near]!);
         result[x * height + y] = value;
       }
     }

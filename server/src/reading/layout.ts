@@ -110,7 +110,7 @@ function fractionRows(bar: Glyph, others: Item[]): Item[][] | undefined {
       size > 0 &&
       -overlapY(box, bar) < 1.4 * size &&
       widthOf(box) < widthOf(bar) + 0.3 * size &&
-      Math.abs(centreX(box) - centreX(bar)) < 0.4 * size
+      Math.abs(centreX(box) - centreX(bar)) < 0.22 * size
     );
   };
   return rows.every(fits) ? rows : undefined;

@@ -10,7 +10,7 @@ export interface Line extends Box {
   row: Item[];
   /** About the height of a digit. */
   size: number;
-  /** Ink that is part of no line lies in it or just over it. */
+  /** Ink that is part of no line lies in it or just beside it. */
   isSoiled: boolean;
 }
 
@@ -45,9 +45,13 @@ export function findLines(found: readonly Mark[], longEdge: number): Line[] {
     const row = toRow(findItems(own.map((mark) => levelMark(mark, lineSlope))));
     const size = typeSizeOf(row);
     const box = boxAround(group);
-    const reach = { left: box.left - size, right: box.right + size, top: box.top - 0.3 * size, bottom: box.bottom };
+    const reach = { left: box.left - size, right: box.right + size, top: box.top - 0.3 * size, bottom: box.bottom + 0.3 * size };
+    // An underline or a ruled line may run close by, but not through the writing.
+    const middle = { ...reach, top: box.top + 0.15 * size, bottom: box.bottom - 0.15 * size };
     const isSoiled = dirt.some(
-      (mark) => sizeOf(mark) > 0.12 * size && mark.core.some((point) => holds(reach, point.x, point.y)),
+      (mark) =>
+        sizeOf(mark) > 0.12 * size &&
+        mark.core.some((point) => holds(sizeOf(mark) > 2 * size ? middle : reach, point.x, point.y)),
     );
     return { ...box, row, size, isSoiled };
   });

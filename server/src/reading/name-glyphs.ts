@@ -17,7 +17,10 @@ const SETTINGS = [
   { model: 'latin', height: 38, gap: 5 },
 ] as const;
 const MARGIN = 12;
-const CONFIDENT = 0.85;
+/** A letter taken for another rarely leaves an equation in one unknown, so letters are held to less than digits. */
+const isConfident = ({ text, confidence }: Character) => confidence >= (/[a-z]/.test(text) ? 0.6 : 0.85);
+/** Dots, bars and crosses of lines are known by their shape or not at all. */
+const NAMEABLE = /^[\da-z()[\]%!?/*^√]$/;
 /** Widths over heights. No digit is wider, and no two are narrower. */
 const WIDEST_DIGIT = 1;
 const NARROWEST_PAIR = 0.85;
@@ -41,11 +44,11 @@ export async function nameGlyphs(row: Item[], models: Models): Promise<Item[]> {
   const nameOf = (glyph: Glyph) => {
     const votes = readings.flatMap((reading) => {
       const [only, ...more] = reading.get(glyph) ?? [];
-      return more.length > 0 ? 'several' : only && only.confidence >= CONFIDENT ? only.text : [];
+      return more.length > 0 ? 'several' : only && isConfident(only) ? only.text : [];
     });
     const [text = ''] = votes;
     const isTooWide = /\d/.test(text) && widthOf(glyph) > WIDEST_DIGIT * heightOf(glyph);
-    return votes.length >= 2 && text.length === 1 && !isTooWide && votes.every((vote) => vote === text)
+    return votes.length >= 2 && NAMEABLE.test(text) && !isTooWide && votes.every((vote) => vote === text)
       ? text
       : undefined;
   };

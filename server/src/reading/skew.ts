@@ -1,36 +1,50 @@
-/** How far writing slopes. Level writing has the sharpest edges between its rows: baselines, bars and the tops of digits. */
-import { boxAround, heightOf, widthOf } from './box';
+/** How far writing slopes. Each bar votes for its own direction, and each pair of equally tall marks for the line through both. */
+import { centreX, centreY, heightOf } from './box';
 import type { Mark } from './mark';
 
 const DEGREE = Math.PI / 180;
 
+/** `doubt` is a standard deviation. Both are in radians. */
+interface Vote {
+  slope: number;
+  doubt: number;
+  weight: number;
+}
+
+/** What is seen only faintly, as in a lone 7², is taken to be level. */
+const LEVEL: Vote = { slope: 0, doubt: 8 * DEGREE, weight: 0.5 };
+
 /** In radians, within `reach` degrees of level. */
 export function slopeOf(marks: readonly Mark[], reach: number): number {
-  const box = boxAround(marks);
-  const span = Math.ceil(widthOf(box) + heightOf(box)) + 8;
-  const points = marks.flatMap((mark) => mark.core);
+  const votes = [LEVEL, ...marks.flatMap(barVote), ...marks.flatMap((mark) => marks.flatMap((other) => pairVote(mark, other)))];
+  let best = { slope: 0, support: 0 };
+  for (let slope = -reach * DEGREE; slope <= reach * DEGREE; slope += DEGREE / 8) {
+    let support = 0;
+    for (const vote of votes) support += vote.weight * Math.exp(-(((slope - vote.slope) / vote.doubt) ** 2) / 2);
+    if (support > best.support) best = { slope, support };
+  }
+  return best.slope;
+}
 
-  const sharpness = (degrees: number) => {
-    const [cos, sin] = [Math.cos(degrees * DEGREE), Math.sin(degrees * DEGREE)];
-    const rows = new Float32Array(2 * span);
-    for (const { x, y, ink } of points) {
-      const at = span + (y - box.top) * cos - (x - box.left) * sin;
-      const row = Math.floor(at);
-      rows[row]! += ink * (1 - (at - row));
-      rows[row + 1]! += ink * (at - row);
-    }
-    let total = 0;
-    for (let row = 5; row < rows.length; row++)
-      total += (rows[row]! + rows[row - 1]! + rows[row - 2]! - rows[row - 3]! - rows[row - 4]! - rows[row - 5]!) ** 2;
-    return total;
-  };
-  const best = (middle: number, radius: number, step: number) => {
-    let found = { degrees: middle, score: sharpness(middle) };
-    for (let degrees = middle - radius; degrees <= middle + radius; degrees += step) {
-      const score = sharpness(degrees);
-      if (score > found.score) found = { degrees, score };
-    }
-    return found.degrees;
-  };
-  return best(best(0, reach, 1), 0.75, 0.25) * DEGREE;
+function pairVote(left: Mark, right: Mark): Vote[] {
+  const height = heightOf(left);
+  const distance = centreX(right) - centreX(left);
+  if (distance < 0.4 * height || distance > 12 * height || Math.abs(heightOf(right) / height - 1) > 0.1) return [];
+  const slope = Math.atan2(centreY(right) - centreY(left), distance);
+  return Math.abs(slope) > 0.5 ? [] : [{ slope, doubt: (0.04 * height) / distance + 0.3 * DEGREE, weight: 1 }];
+}
+
+/** The long axis of a mark that is one straight stroke. */
+function barVote({ core }: Mark): Vote[] {
+  const mean = (of: (x: number, y: number) => number) =>
+    core.reduce((total, { x, y }) => total + of(x, y), 0) / core.length;
+  const [middleX, middleY] = [mean((x) => x), mean((_, y) => y)];
+  const xx = mean((x) => (x - middleX) ** 2);
+  const yy = mean((_, y) => (y - middleY) ** 2);
+  const xy = mean((x, y) => (x - middleX) * (y - middleY));
+  const difference = Math.hypot(xx - yy, 2 * xy);
+  const length = Math.sqrt(6 * (xx + yy + difference));
+  const thickness = Math.sqrt(6 * Math.max(0, xx + yy - difference));
+  if (length < 3 * thickness || core.length < 0.85 * length * thickness) return [];
+  return [{ slope: Math.atan2(2 * xy, xx - yy) / 2, doubt: 0.5 / length + 0.7 * DEGREE, weight: 2 }];
 }

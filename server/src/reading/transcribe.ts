@@ -19,7 +19,6 @@ interface Baseline {
 
 const SIGNS: Record<string, Token> = {
   ...Object.fromEntries([...'+−÷=/^'].map((text) => [text, { kind: 'operator', text }])),
-  '-': { kind: 'operator', text: '−' },
   '*': { kind: 'operator', text: '×' },
   '(': { kind: 'open', text: '(' },
   '[': { kind: 'open', text: '(' },

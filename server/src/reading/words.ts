@@ -19,7 +19,7 @@ const LEAD_IN = new RegExp(
 );
 
 export interface Wording {
-  /** What follows any lead-in, up to the first stacked fraction. */
+  /** What follows any lead-in, up to the first stacked fraction. Empty if the line cannot hold words. */
   text: string;
   /** The items that follow any lead-in. */
   row: Item[];
@@ -28,7 +28,7 @@ export interface Wording {
 export async function readWording({ row, size }: Line, recogniser: Recogniser): Promise<Wording> {
   const firstStack = row.findIndex((item) => item.kind !== 'glyph');
   const flat = firstStack < 0 ? row : row.slice(0, firstStack);
-  if (flat.length === 0) return { text: '', row };
+  if (flat.length === 0 || isPlainlyMaths(row, size)) return { text: '', row };
 
   const box = boxAround(flat);
   const scale = Math.min(28 / size, (STRIP_HEIGHT - 4) / heightOf(box));
@@ -49,6 +49,12 @@ export async function readWording({ row, size }: Line, recogniser: Recogniser): 
   );
   const skipped = row.slice(0, cut < 0 ? undefined : cut).filter((item) => item.left > end + 0.35 * size);
   return skipped.length > 0 ? { text, row } : { text: text.slice(length), row: cut < 0 ? [] : row.slice(cut) };
+}
+
+/** It has a sign that words do not, and no three glyphs in a run that could be a word. Not reading it saves time. */
+function isPlainlyMaths(row: Item[], size: number): boolean {
+  const outline = row.map((item) => (item.kind === 'glyph' && item.text) || (widthOf(item) > 1.3 * size ? 'www' : 'w'));
+  return /[+=÷]/.test(outline.join('')) && !/[w.]{3}/.test(outline.join(''));
 }
 
 /** A run of letters that a product of unknowns or a misread sign would not make. */
