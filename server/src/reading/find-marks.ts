@@ -8,12 +8,16 @@ const LEAST_CONTRAST = 36;
 const EDGE = 0.16;
 const FAINTEST = 0.24;
 const LEAST_AREA = 6;
+/** More inked pixels than this make a scene or a pattern, not writing. It also bounds the memory used. */
+const MOST_INK = 600_000;
 
 export function findMarks({ width, height, pixels }: Picture): Mark[] {
-  const [darkest = 0, grain = 0, ground = 0] = levelsOf(pixels, [100, pixels.length * 0.3, pixels.length * 0.5]);
+  const counts = [100, MOST_INK, pixels.length * 0.3, pixels.length * 0.5];
+  const [darkest = 0, crowded = 0, grain = 0, ground = 0] = levelsOf(pixels, counts);
   const contrast = darkest - ground;
   if (contrast < LEAST_CONTRAST) return [];
   const edge = ground + Math.max(EDGE * contrast, 6 * (grain - ground));
+  if (crowded > edge) return [];
 
   /** Adds to `region`, nearest first, each neighbour that `claim` takes. */
   const grow = (region: number[], claim: (at: number, from: number) => boolean) => {

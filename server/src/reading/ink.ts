@@ -12,10 +12,8 @@ export async function inkOf(picture: Picture): Promise<Picture> {
   const upright = (await isLightOnDark(picture)) ? invert(picture) : picture;
   const smooth = await toPicture(toSharp(upright).blur({ sigma: 0.8, precision: 'float' }));
 
-  // A closing wipes out whatever is thinner than its window, and keeps the edge of a shadow where it is.
-  const small = await shrink(upright, SHRINK);
-  const radius = Math.ceil(Math.max(width, height) / SHRINK / 32);
-  const closed = invert(brighten(invert(brighten(small, radius)), radius));
+  // The estimate leans to the dark side of every edge, or the rim of a sheet on a table would count as ink.
+  const closed = darken(withoutDarkStrokes(await shrink(upright, SHRINK)), 2);
   const paper = await toPicture(toSharp(closed).resize(width, height, { fit: 'fill', kernel: 'linear' }));
 
   const pixels = new Uint8Array(width * height);
@@ -33,13 +31,31 @@ function shrink(picture: Picture, by: number): Promise<Picture> {
   return toPicture(toSharp(picture).resize(size[0], size[1], { fit: 'fill', kernel: 'linear' }));
 }
 
-/** Writing covers less than its ground does, so it is the side on which pixels stray furthest from the local median. */
+/** A closing wipes out dark things thinner than its window, and keeps the edge of a shadow where it is. */
+function withoutDarkStrokes(picture: Picture): Picture {
+  return darken(brighten(picture, reachIn(picture)), reachIn(picture));
+}
+
+/** Half the width of the thickest stroke that is expected. */
+const reachIn = ({ width, height }: Picture) => Math.ceil(Math.max(width, height) / 32);
+
+/**
+ * Writing is thin, and covers less than its ground does. Both are asked for, since the gaps between strokes are thin
+ * too, and the corner of a sheet covers less than the table round it.
+ */
 async function isLightOnDark(picture: Picture): Promise<boolean> {
   const small = await shrink(picture, 12);
   const shortEdge = Math.min(small.width, small.height);
-  const ground = await toPicture(toSharp(small).median(Math.min(17, shortEdge - 1 + (shortEdge % 2))));
-  return small.pixels.reduce((skew, value, at) => skew + (value - ground.pixels[at]!) ** 3, 0) > 0;
+  const median = await toPicture(toSharp(small).median(Math.min(2 * reachIn(small) + 1, (shortEdge - 1) | 1)));
+  const darkWriting = (grey: Picture, usual: Picture) => {
+    const ground = withoutDarkStrokes(grey);
+    const depthAt = (at: number) => Math.min(ground.pixels[at]!, usual.pixels[at]!) - grey.pixels[at]!;
+    return grey.pixels.reduce((total, _, at) => total + Math.max(0, depthAt(at)) ** 3, 0);
+  };
+  return darkWriting(invert(small), invert(median)) > darkWriting(small, median);
 }
+
+const darken = (picture: Picture, radius: number) => invert(brighten(invert(picture), radius));
 
 /** Each pixel becomes the brightest of the square around it. */
 function brighten(picture: Picture, radius: number): Picture {

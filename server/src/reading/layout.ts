@@ -49,7 +49,7 @@ export function typeSizeOf(items: readonly Item[]): number {
 }
 
 export function findItems(marks: readonly Mark[]): Item[] {
-  const items = new Set<Item>(marks.map((mark) => glyphOf(mark, isBar(mark) ? '−' : undefined)));
+  const items = new Set<Item>(marks.map((mark) => glyphOf(mark, isBar(mark) ? '−' : bracketOf(mark))));
   const replace = (parts: Item[], whole: Item) => {
     parts.forEach((part) => items.delete(part));
     items.add(whole);
@@ -146,5 +146,5 @@ function areOneGlyph(a: Item, b: Item, size: number): boolean {
 function shapeOf(mark: Mark, size: number): string | undefined {
   if (sizeOf(mark) < 0.33 * size && isDot(mark) && heightOf(mark) < 1.35 * widthOf(mark)) return '.';
   if (heightOf(mark) < 0.48 * size && widthOf(mark) < 0.3 * size && heightOf(mark) > widthOf(mark)) return ',';
-  return isPlus(mark) ? '+' : bracketOf(mark);
+  return isPlus(mark) ? '+' : undefined;
 }

@@ -1,7 +1,7 @@
 /** The marks of a picture to level lines of writing. */
-import { boxAround, centreX, centreY, heightOf, holds, leftToRight, overlapY, sizeOf, type Box } from './box';
+import { boxAround, centreX, centreY, heightOf, holds, leftToRight, overlapY, sizeOf, widthOf, type Box } from './box';
 import { findItems, marksOf, toRow, typeSizeOf, type Item } from './layout';
-import { levelMark, type Mark } from './mark';
+import { boxOfPoints, levelMark, type Mark } from './mark';
 import { isRadical } from './shapes';
 import { slopeOf } from './skew';
 
@@ -25,7 +25,14 @@ const MOST_MARKS = 600;
 
 export function findLines(found: readonly Mark[], longEdge: number): Line[] {
   const marks = [...found].sort((a, b) => b.core.length - a.core.length).slice(0, MOST_MARKS);
-  const isBorder = (mark: Mark) => (mark.isClipped && sizeOf(mark) > longEdge / 5) || isFrame(mark, marks);
+  const usualHeight =
+    marks
+      .slice(0, 20)
+      .map(heightOf)
+      .sort((a, b) => a - b)
+      .at(Math.min(marks.length, 20) * 0.6) ?? 0;
+  const isBorder = (mark: Mark) =>
+    (mark.isClipped && sizeOf(mark) > longEdge / 5) || heightOf(mark) > 6 * usualHeight || isFrame(mark, marks);
   const writing = marks.filter((mark) => !isBorder(mark));
   if (writing.length === 0) return [];
 
@@ -45,16 +52,19 @@ export function findLines(found: readonly Mark[], longEdge: number): Line[] {
     const row = toRow(findItems(own.map((mark) => levelMark(mark, lineSlope))));
     const size = typeSizeOf(row);
     const box = boxAround(group);
-    const reach = { left: box.left - size, right: box.right + size, top: box.top - 0.3 * size, bottom: box.bottom + 0.3 * size };
-    // An underline or a ruled line may run close by, but not through the writing.
-    const middle = { ...reach, top: box.top + 0.15 * size, bottom: box.bottom - 0.15 * size };
-    const isSoiled = dirt.some(
-      (mark) =>
-        sizeOf(mark) > 0.12 * size &&
-        mark.core.some((point) => holds(sizeOf(mark) > 2 * size ? middle : reach, point.x, point.y)),
-    );
-    return { ...box, row, size, isSoiled };
+    return { ...box, row, size, isSoiled: dirt.some((mark) => soils(mark, box, size)) };
   });
+}
+
+function soils(mark: Mark, line: Box, size: number): boolean {
+  if (sizeOf(mark) < 0.12 * size) return false;
+  const pointsIn = (left: number, right: number, margin: number) =>
+    mark.core.filter(({ x, y }) => holds({ left, right, top: line.top - margin, bottom: line.bottom + margin }, x, y));
+  if (sizeOf(mark) < 2 * size) return pointsIn(line.left - size, line.right + size, 0.3 * size).length > 0;
+  // A rule or a frame may pass close by, as long as no glyph has merged with it.
+  const middle = centreX(line);
+  const halves = [pointsIn(line.left - size, middle, -0.15 * size), pointsIn(middle, line.right + size, -0.15 * size)];
+  return halves.some((points) => widthOf(boxOfPoints(points)) > 0.25 * size);
 }
 
 /** A box drawn round the problem, or the edge of the sheet. */

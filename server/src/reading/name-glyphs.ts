@@ -61,7 +61,7 @@ export async function nameGlyphs(row: Item[], models: Models): Promise<Item[]> {
 async function readSlots(glyphs: Glyph[], { model, height, gap }: (typeof SETTINGS)[number], models: Models) {
   let end = MARGIN - gap;
   const slots = glyphs.map((glyph) => {
-    const scale = Math.min(height / heightOf(glyph), (5 * height) / widthOf(glyph));
+    const scale = Math.min(height / heightOf(glyph), (4 * height) / widthOf(glyph));
     const left = end + gap;
     end = left + scale * widthOf(glyph);
     return { glyph, scale, left, right: end };
@@ -83,6 +83,8 @@ async function readSlots(glyphs: Glyph[], { model, height, gap }: (typeof SETTIN
 /** Cuts a glyph that read as several characters, each time at the thinnest place between two of them. */
 function partTouching(glyph: Glyph, characters: Character[]): Glyph[] {
   if (characters.length < 2 || widthOf(glyph) < NARROWEST_PAIR * heightOf(glyph)) return [glyph];
+  // The parts of ½ overlap, so upright cuts would give 1/2 at full size and make 3½ into 31/2.
+  if (characters.some(({ text }) => text === '/')) return [glyph];
   const { points, isClipped } = glyph.mark;
   const inkAt = (x: number) => points.reduce((total, point) => total + (Math.abs(point.x - x) < 1 ? point.ink : 0), 0);
   const cuts = characters.slice(1).map((character, index) => {

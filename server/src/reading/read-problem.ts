@@ -8,7 +8,7 @@ import { findLines, type Line } from './lines';
 import type { Models } from './models';
 import { nameGlyphs } from './name-glyphs';
 import { transcribe } from './transcribe';
-import { trimRow } from './trim';
+import { isAnswerBlank, trimRow } from './trim';
 import { Unreadable } from './unreadable';
 import { hasWords, isDateOrPhone, isLabel, mentionsMaths, readWording } from './words';
 
@@ -17,6 +17,7 @@ export type Reading = { text: string } | { error: 'no_math' } | { error: 'unsupp
 
 /** These bound the work. A picture with more is a page, not one problem. */
 const MOST_LINES = 6;
+const MOST_CANDIDATES = 3;
 const MOST_GLYPHS = 60;
 
 /** A line that is neither words nor a label, with its glyphs named. */
@@ -41,9 +42,10 @@ export async function readProblem(picture: Picture, models: Models): Promise<Rea
     if (row.length === 0 || (isFlat && (isLabel(text) || (isDateOrPhone(text) && isTight(line))))) continue;
     if (hasWords(text) || row.flatMap(glyphsOf).length > MOST_GLYPHS) {
       words.push(isFlat ? text : `${text}1+1`);
-    } else {
+    } else if (candidates.length < MOST_CANDIDATES) {
       const named = await nameGlyphs(row, models);
-      candidates.push({ line, row: named, isMaths: mentionsMaths(text) || looksLikeMaths(named, line.size) });
+      if (!isAnswerBlank(named))
+        candidates.push({ line, row: named, isMaths: mentionsMaths(text) || looksLikeMaths(named, line.size) });
     }
   }
 
@@ -54,7 +56,8 @@ export async function readProblem(picture: Picture, models: Models): Promise<Rea
       if (mentionsMaths(words.join(''))) throw new Unreadable('a word problem');
       return { error: 'no_math' };
     }
-    if (lines.length > MOST_LINES || candidates.some((other) => other !== problem && mayBelong(other, problem)))
+    const isCrowded = lines.length > MOST_LINES || candidates.length === MOST_CANDIDATES;
+    if (isCrowded || candidates.some((other) => other !== problem && mayBelong(other, problem)))
       throw new Unreadable('more than one line of maths');
     if (problem.line.isSoiled) throw new Unreadable('stray ink');
 

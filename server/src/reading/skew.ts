@@ -16,7 +16,11 @@ const LEVEL: Vote = { slope: 0, doubt: 8 * DEGREE, weight: 0.5 };
 
 /** In radians, within `reach` degrees of level. */
 export function slopeOf(marks: readonly Mark[], reach: number): number {
-  const votes = [LEVEL, ...marks.flatMap(barVote), ...marks.flatMap((mark) => marks.flatMap((other) => pairVote(mark, other)))];
+  const votes = [
+    LEVEL,
+    ...marks.flatMap(barVote),
+    ...marks.flatMap((mark) => marks.flatMap((other) => pairVote(mark, other))),
+  ];
   let best = { slope: 0, support: 0 };
   for (let slope = -reach * DEGREE; slope <= reach * DEGREE; slope += DEGREE / 8) {
     let support = 0;

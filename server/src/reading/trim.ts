@@ -15,6 +15,9 @@ export function trimRow(row: Item[], size: number): Item[] {
   return row.slice(labelLength(row, spelling, size), isBlank ? row.length - ending.length : undefined);
 }
 
+/** `x = ____`, left for the answer. */
+export const isAnswerBlank = (row: Item[]) => /^[a-z]=[−.]*$/.test(spell(row));
+
 function labelLength(row: Item[], spelling: string, size: number): number {
   const [label] = /^(\(?(\d{1,3}[a-h]?|[a-h])\)\.?|(\d{1,3}|[a-h])\.|\d{1,3})/.exec(spelling) ?? [''];
   const [before, last, next] = [row[label.length - 2], row[label.length - 1], row[label.length]];

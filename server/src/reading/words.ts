@@ -1,5 +1,5 @@
 /** Tells words from maths, by reading a line as the ordinary text that the recogniser was trained on. */
-import { boxAround, centreX, heightOf, widthOf } from './box';
+import { boxAround, heightOf, widthOf } from './box';
 import { marksOf, type Item } from './layout';
 import type { Line } from './lines';
 import type { Recogniser } from './recogniser';
@@ -18,10 +18,12 @@ const LEAD_IN = new RegExp(
   'i',
 );
 
+const TAIL = /(for[a-z]\.?|[([]\d{1,2}marks?[)\]])$/i;
+
 export interface Wording {
-  /** What follows any lead-in, up to the first stacked fraction. Empty if the line cannot hold words. */
+  /** The line without the words round a problem, up to the first stacked fraction. Empty if the line cannot hold words. */
   text: string;
-  /** The items that follow any lead-in. */
+  /** Its items, without those words. */
   row: Item[];
 }
 
@@ -39,16 +41,17 @@ export async function readWording({ row, size }: Line, recogniser: Recogniser): 
   const characters = await recogniser.read(strip, (text) => text.normalize('NFKC').charAt(0));
   const text = characters.map((character) => character.text).join('');
 
-  const length = LEAD_IN.exec(text)?.[0].length;
-  if (!length) return { text, row };
-  // The cut is the first space after the lead-in, wherever the next character that was read may be.
-  const end = box.left + (characters[length - 1]!.x - MARGIN) / scale;
-  const cut = row.findIndex(
-    (item, index) =>
-      index > 0 && centreX(item) > end && item.left > end && item.left - row[index - 1]!.right > 0.3 * size,
-  );
-  const skipped = row.slice(0, cut < 0 ? undefined : cut).filter((item) => item.left > end + 0.35 * size);
-  return skipped.length > 0 ? { text, row } : { text: text.slice(length), row: cut < 0 ? [] : row.slice(cut) };
+  const placeOf = (index: number) => box.left + (characters[index]!.x - MARGIN) / scale;
+
+  const leadIn = LEAD_IN.exec(text)?.[0].length ?? 0;
+  const tail = flat === row ? (TAIL.exec(text.slice(leadIn))?.[0].length ?? 0) : 0;
+  // Each cut must fall in a space right beside the words, or a glyph that the recogniser skipped would go with them.
+  const start = leadIn ? row.findLastIndex((item) => item.left < placeOf(leadIn - 1) + 0.35 * size) + 1 : 0;
+  const end = tail ? row.findIndex((item) => item.right > placeOf(text.length - tail) - 0.2 * size) : row.length;
+  const isSpace = (index: number) =>
+    index === 0 || !row[index] || row[index].left - row[index - 1]!.right > 0.25 * size;
+  if (end < start || !isSpace(start) || !isSpace(end)) return { text, row };
+  return { text: text.slice(leadIn, text.length - tail), row: row.slice(start, end) };
 }
 
 /** It has a sign that words do not, and no three glyphs in a run that could be a word. Not reading it saves time. */
@@ -65,7 +68,7 @@ export const isLabel = (text: string) => /^(q\d{1,3}[.:)]?|[([]?(\d{1,3}[a-h]?|[
 
 /** Among words, − and / join dates and phone numbers far more often than they subtract and divide. */
 export const mentionsMaths = (text: string) =>
-  /[\w)]=[-\w(]|\d[a-z)]?[+×÷*^<>≤≥]\(?\w|[a-z]\+\d|[√∫∑]|\d%of\d|(sin|cos|tan|log)\(?\d/i.test(text) ||
+  /[\w)]=[-\w(]|\d[a-z)]?[+×÷*^<>≤≥≠±]\(?\w|[a-z]\+\d|[√∫∑]|\d%of\d|(sin|cos|tan|log)\(?\d/i.test(text) ||
   (/\d/.test(text) && /how(many|much|far|long|old)|what(is|number)|calculate|solve|workout|simplify/i.test(text));
 
 /** Digits joined by − or / that are a date or a phone number. */
