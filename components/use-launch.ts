@@ -6,8 +6,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { loadDraft } from '@/store/draft';
-import { recheckPremium } from '@/store/premium';
-import { loadPreferences } from '@/store/startup';
+import { loadPreferences, recheck } from '@/store/startup';
 
 const RECHECK_MS = 30_000;
 
@@ -21,8 +20,8 @@ export function useLaunch(): boolean {
 
   useEffect(() => {
     void Promise.allSettled([loadDraft(), loadPreferences()]).then(() => setHasPreferences(true));
-    const timer = setInterval(recheckPremium, RECHECK_MS);
-    const subscription = AppState.addEventListener('change', recheckPremium);
+    const timer = setInterval(recheck, RECHECK_MS);
+    const subscription = AppState.addEventListener('change', recheck);
     return () => {
       clearInterval(timer);
       subscription.remove();

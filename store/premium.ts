@@ -3,7 +3,7 @@ import { isPremium, type Entitlement, type PurchaseKind } from '@/lib/premium';
 import { billing, BillingError, type Offer } from '@/services/billing';
 
 import { createStore } from './create-store';
-import { useSettings } from './settings';
+import { loadSettings, useSettings } from './settings';
 
 interface PremiumState {
   /** Undefined until it has been read. */
@@ -17,9 +17,6 @@ const isPremiumNow = ({ entitlement }: PremiumState) => entitlement !== undefine
 
 export const hasPremium = () => isPremiumNow(useEntitlement.getState());
 export const usePremium = () => useEntitlement(isPremiumNow);
-
-/** Makes the screens look at the clock again, so that they see a lapse. */
-export const recheckPremium = () => useEntitlement.setState({});
 
 const chosenTheme = (settings: { themeId: number }) => settings.themeId;
 
@@ -39,6 +36,8 @@ const FAILURES = {
 /** Resolves to what went wrong, if anything did. */
 async function shop(job: () => Promise<Entitlement>): Promise<string | undefined> {
   try {
+    // Storage failed at launch, so the settings are unread too.
+    if (!useEntitlement.getState().entitlement) await loadSettings();
     useEntitlement.setState({ entitlement: await job() });
     useEntitlement.setState({ offers: await billing.getOffers() });
   } catch (error) {

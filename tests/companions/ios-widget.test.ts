@@ -9,7 +9,8 @@ import { buildWidget } from '@/scripts/build-widget';
 import { press, useCalculator } from '@/store/calculator';
 import { useInbox } from '@/store/inbox';
 import { removeJob, startShift } from '@/store/pay';
-import { purchase, recheckPremium } from '@/store/premium';
+import { purchase } from '@/store/premium';
+import { recheck } from '@/store/startup';
 import { changeSettings } from '@/store/settings';
 import { deleteAllData } from '@/store/wipe';
 
@@ -107,7 +108,7 @@ test('it follows the theme and the scheme, and sees a lapse with the app closed'
 
 test('it is not redrawn when nothing has changed', async () => {
   const { writes } = widgetStorage;
-  recheckPremium();
+  recheck();
   await changeSettings({ lastToCurrency: 'GBP' });
   await settle();
   expect(widgetStorage.writes).toBe(writes);
