@@ -16,6 +16,8 @@ const KINDS = {
 
 interface Props {
   label: string;
+  /** Where the label alone would not be understood. */
+  spoken?: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -23,13 +25,13 @@ interface Props {
   style?: ViewProps['style'];
 }
 
-export function Button({ label, onPress, kind = 'main', icon, disabled, style }: Props) {
+export function Button({ label, spoken = label, onPress, kind = 'main', icon, disabled, style }: Props) {
   const palette = usePalette();
   const [fill, tone] = KINDS[kind];
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={spoken}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [

@@ -15,13 +15,18 @@ export interface FieldBoxProps {
   style?: ViewProps['style'];
 }
 
+interface Props extends FieldBoxProps {
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
 /** The caption, box and message around any kind of field. */
-export function FieldBox({ label, error, hint, style, children }: FieldBoxProps & { children: ReactNode }) {
+export function FieldBox({ label, error, hint, style, isFocused, children }: Props) {
   const [styles] = useLook(paintField);
   return (
     <View style={[styles.field, style]}>
       <Txt kind="caption">{label}</Txt>
-      <View style={[styles.box, !!error && styles.faulty]}>{children}</View>
+      <View style={[styles.box, isFocused && styles.focused, !!error && styles.faulty]}>{children}</View>
       {error ? (
         <Txt role="alert" kind="hint" tone="error">
           {error}
@@ -45,14 +50,17 @@ export const paintField = (palette: Palette) =>
       borderColor: palette.hairline,
       backgroundColor: palette.field,
     },
-    faulty: { borderColor: palette.error },
+    focused: { borderColor: palette.accent, outlineColor: palette.accent, outlineStyle: 'solid', outlineWidth: 1 },
+    faulty: { borderColor: palette.error, outlineColor: palette.error },
     input: {
       flex: 1,
       minWidth: 0,
       minHeight: 46,
       paddingHorizontal: SPACE.m,
       paddingVertical: SPACE.s,
-      borderRadius: CORNER.field,
+      // The box around it shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       color: palette.text,
       fontFamily: TYPEFACE.medium,
       fontSize: 17,

@@ -1,11 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { TOUCH_TARGET } from '@/constants/tokens';
 import { readNumber } from '@/lib/calculator/read-number';
 import type { Decimal } from '@/lib/decimal';
 import type { Rule } from '@/lib/tools/rules';
 import { deviceNumberStyle } from '@/services/locale';
 
+import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
-import { IconButton } from './IconButton';
-import { usePalette } from './use-look';
 
 export interface FieldReading {
   value?: Decimal;
@@ -38,19 +40,15 @@ interface Props extends FieldProps {
 }
 
 export function NumberField({ signed, ...field }: Props) {
-  const palette = usePalette();
   const { label, value, onChangeText } = field;
   const changeSign = () => onChangeText(MINUS.test(value) ? value.replace(MINUS, '') : value.replace(/^\s*\+?/, '−'));
   return (
     <Field inputMode="decimal" autoCorrect={false} autoComplete="off" returnKeyType="done" {...field}>
       {signed && (
-        <IconButton
-          icon="remove-circle-outline"
-          spoken={`Change sign: ${label}`}
-          color={palette.accent}
-          onPress={changeSign}
-        />
+        <Button kind="soft" label="±" spoken={`Change sign: ${label}`} onPress={changeSign} style={styles.sign} />
       )}
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ sign: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, margin: 1 } });

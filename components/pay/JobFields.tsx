@@ -32,7 +32,7 @@ export function JobFields({ form, errors, disabled, onChange }: Props) {
     disabled,
     onChange: (value: string) => onChange({ [key]: value }),
   });
-  const multiplier = { unit: '×', placeholder: '1' };
+  const multiplier = { unit: '× base rate', placeholder: '1' };
 
   return (
     <>
