@@ -24,7 +24,7 @@ test.describe('with premium', () => {
     await addJob(page, { 'Night starts': '22:00', 'Night ends': '06:00' });
     await tap(page, 'Shifts');
     await enterShift(page, '11', '20:00', '00:00');
-    await expect(shown(page, 'Ends the next day, Wed 12 Mar')).toBeVisible();
+    await expect(shown(page, 'Next day, Wed 12 Mar')).toBeVisible();
     await expect(figure(page)).toHaveText('50.00 USD');
     await expect(shown(page, /^Night ×1.5 · 2\sh$/).locator('..')).toContainText('30.00 USD');
     await button(page, 'Save').dblclick();

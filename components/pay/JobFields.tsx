@@ -78,7 +78,12 @@ export function JobFields({ form, errors, disabled, onChange }: Props) {
           hint="Counts this job’s paid time in one calendar day, across its shifts, and starts again at midnight."
           {...typed('overtimeAfterHours')}
         />
-        <NumberField label="Overtime multiplier" {...multiplier} {...typed('overtimeMultiplier')} />
+        <NumberField
+          label="Overtime multiplier"
+          hint={form.overtimeAfterHours.trim() ? undefined : 'Not used until the hours above are set.'}
+          {...multiplier}
+          {...typed('overtimeMultiplier')}
+        />
         <Txt kind="hint">Where several multipliers apply, only the highest is paid.</Txt>
       </Card>
     </>

@@ -86,7 +86,7 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
           onChange={change}
         />
         {canEnd && form.end !== null && form.endDate === null && (
-          <Button kind="soft" label="Set end date" onPress={() => change({ endDate: endDateOf(form, form) })} />
+          <Button kind="soft" label="Ends on another day" onPress={() => change({ endDate: endDateOf(form, form) })} />
         )}
         <Field
           label="Note"

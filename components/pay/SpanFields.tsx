@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A picker shows no seconds, but a clocked time has them until another time is picked. */
-const secondsHint = (time: string) => (time.endsWith(':00') ? undefined : `and ${Number(time.slice(6))} s`);
+const secondsHint = (time: string) => (time.endsWith(':00') ? undefined : `Plus ${Number(time.slice(6))} s`);
 
 /** The start and end of a shift or of a break. Dates are shown only where the times leave them open. */
 export function SpanFields({ span, shift, name, errors, editable, onChange }: Props) {

@@ -1,6 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { payChanged, usePay } from '@/store/pay';
+import { loadPreferences } from '@/store/startup';
+
+/** If storage would not open, the entitlement was not read either. */
+const retry = () => void loadPreferences().then(payChanged);
 
 export interface PayData<T> {
   /** Undefined until it has been read. */
@@ -21,7 +25,7 @@ export function usePayData<T>(read: () => Promise<T>, { once = false } = {}): Pa
     let isWanted = true;
     read().then(
       (data) => isWanted && setLatest({ read, data }),
-      () => isWanted && setLatest({ read, retry: payChanged }),
+      () => isWanted && setLatest({ read, retry }),
     );
     return () => {
       isWanted = false;

@@ -100,11 +100,13 @@ export function priceInOrder<T extends Work>(shifts: readonly T[]): (T & { pay: 
   });
 }
 
-/** The rate of the latest paid second of a running shift, counting the one that begins at `now`. */
+/** The rate of the second that begins at `now`, for a running shift that is not on a break. */
 export function currentRate(work: Work, others: readonly ShiftTimes[], now: Instant): Rate {
   const { start, end } = spanUntil(work, now);
   let latest: Band = 'base';
-  walk(work, others, { start, end: end + millisecondsInSecond }, (band) => (latest = band));
+  // Overtime starts again at midnight, so earlier days do not matter.
+  const today = Math.max(start, daysOf({ start: end, end }).start);
+  walk(work, others, { start: today, end: end + millisecondsInSecond }, (band) => (latest = band));
   return ratesOf(work.rules).find(({ band }) => band === latest) as Rate;
 }
 

@@ -149,5 +149,5 @@ export function newBreakFor(form: ShiftForm, now: Instant): SpanForm {
 /** Says so when a span does not end on the day that it starts. */
 export function describeEndDay(span: SpanForm, shift: ShiftForm): string | undefined {
   if (span.end === null || span.endDate !== null || span.end >= span.start) return undefined;
-  return `Ends the next day, ${describeDay(parseISO(endDateOf(span, shift)).getTime())}`;
+  return `Next day, ${describeDay(parseISO(endDateOf(span, shift)).getTime())}`;
 }

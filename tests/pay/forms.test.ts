@@ -1,7 +1,7 @@
 import { blankJobForm, jobFormOf, readJobForm } from '@/lib/pay/job-form';
 import { periodAround } from '@/lib/pay/period';
 import { rulesToText } from '@/lib/pay/rules';
-import { readShiftForm, shiftFormOf } from '@/lib/pay/shift-form';
+import { blankShiftForm, newBreakFor, noteProblem, readShiftForm, shiftFormOf } from '@/lib/pay/shift-form';
 
 import { at, inZone, rulesWith, span } from './support';
 
@@ -82,6 +82,24 @@ describe('the shift form', () => {
     expect(problems(pause('12:00', '13:00'), pause('16:45', '17:01'))).toEqual([undefined, expect.any(String)]);
     expect(problems(pause('12:00', '13:00'), pause('12:59', '13:30'))[1]).toMatch(/overlaps another/);
     expect(problems(pause('12:00', '12:00'))[0]).toMatch(/after the start/);
+  });
+
+  test('suggests breaks that fit, however many are added', () => {
+    const form = { ...blankShiftForm('2025-03-11', 0), start: '22:00:00', end: '06:00:00' };
+    for (let count = 0; count < 8; count++) form.breaks.push(newBreakFor(form, 0));
+    expect(form.breaks[0]).toMatchObject(pause('02:00', '02:30'));
+    expect(readShiftForm(form, 0).times.breaks).toHaveLength(8);
+  });
+
+  test('starts on today if a link names no real date', () => {
+    expect(blankShiftForm('2025-02-30', at('03-11 09:00')).date).toBe('2025-03-11');
+  });
+
+  test('takes a note of up to 500 characters', () => {
+    expect([500, 501].map((count) => noteProblem('🌙'.repeat(count)))).toEqual([
+      undefined,
+      expect.stringMatching(/500/),
+    ]);
   });
 
   test('leaves the other times alone when one is edited', () => {

@@ -85,6 +85,8 @@ describe('a running shift', () => {
     ['03-14 19:59:59', 'base'],
     ['03-14 20:00', 'overtime'],
     ['03-15 00:00', 'weekend'],
+    ['03-17 07:59:59', 'base'],
+    ['03-17 08:00', 'overtime'],
     ['03-17 05:59:59', 'night'],
   ])('at %s is in the %s band', (now, band) => {
     const earlier = work('03-14 08:00', '03-14 10:00');
