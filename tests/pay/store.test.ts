@@ -9,8 +9,8 @@ import { at, inZone, rulesWith, span } from './support';
 inZone('Europe/Berlin');
 
 const job = { id: 'ward', name: 'Ward', colour: '#000000', createdAt: '', rules: rulesWith() };
-const shift = { id: 'a', jobId: 'ward', note: '', breaks: [], ...span('03-11 09:00', '03-11 10:00') };
-const stored = () => readShiftsOfDay('ward', shift.start);
+const shift = () => ({ id: 'a', jobId: 'ward', note: '', breaks: [], ...span('03-11 09:00', '03-11 10:00') });
+const stored = () => readShiftsOfDay('ward', shift().start);
 
 beforeEach(async () => {
   await deleteAllData();
@@ -30,7 +30,7 @@ test('two taps at once make one shift, and listeners hear of it once', async () 
 test('a save that fails while repricing is reported, and leaves nothing behind', async () => {
   const run = (sql) => withDatabase((db) => db.execAsync(sql));
   await run("CREATE TRIGGER broken BEFORE UPDATE ON shifts BEGIN SELECT RAISE(ABORT, 'disk full'); END");
-  const verdict = await storeShift(shift);
+  const verdict = await storeShift(shift());
   await run('DROP TRIGGER broken');
   expect(verdict.message).toMatch(/could not be saved/);
   expect(await stored()).toEqual([]);
@@ -40,7 +40,7 @@ test('without premium nothing changes, but a running shift can be given its end'
   await startShift('ward', at('03-11 12:00'));
   useEntitlement.setState({ entitlement: undefined });
   const running = (await readLiveShift('ward')).running.shift;
-  const refused = [storeJob(job, true), removeJob('ward'), storeShift(shift), punchShift('ward', 'startBreak')];
+  const refused = [storeJob(job, true), removeJob('ward'), storeShift(shift()), punchShift('ward', 'startBreak')];
   for (const verdict of await Promise.all(refused)) expect(verdict.message).toMatch(/read-only/);
 
   expect(await storeShift({ ...running, end: at('03-11 15:00') }, running)).toEqual({ ok: true });
