@@ -11,6 +11,8 @@ import { loadPreferences, recheck } from '@/store/startup';
 const RECHECK_MS = 30_000;
 
 void SplashScreen.preventAutoHideAsync();
+// Before the first render, so that storage opens meanwhile.
+const loading = Promise.allSettled([loadDraft(), loadPreferences()]);
 
 /** Keeps the splash screen up until the typeface and the settings are read, then watches for premium to lapse. */
 export function useLaunch(): boolean {
@@ -19,7 +21,7 @@ export function useLaunch(): boolean {
   const isReady = hasPreferences && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    void Promise.allSettled([loadDraft(), loadPreferences()]).then(() => setHasPreferences(true));
+    void loading.then(() => setHasPreferences(true));
     const timer = setInterval(recheck, RECHECK_MS);
     const subscription = AppState.addEventListener('change', recheck);
     return () => {

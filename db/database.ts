@@ -5,9 +5,9 @@ import { MIGRATIONS } from './migrations';
 async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync('calculator.db');
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
-  for (const [index, sql] of MIGRATIONS.entries()) {
-    if (index >= version)
-      await db.withTransactionAsync(() => db.execAsync(`${sql} PRAGMA user_version = ${index + 1};`));
+  if (version < MIGRATIONS.length) {
+    const sql = `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`;
+    await db.withTransactionAsync(() => db.execAsync(sql));
   }
   return db;
 }
