@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, type Ref } from 'react';
 import {
   Pressable,
   ScrollView,
@@ -23,63 +23,68 @@ const Glyph = memo(function Glyph({ text, isFaint }: { text: string; isFaint?: b
   );
 });
 
-/** The expression, one view for each piece, so that a tap can be placed between two of them. */
-export function Expression({ isCompact }: { isCompact: boolean }) {
+/** One view for each piece, so that a tap can be placed between two of them. */
+function Line({ ref }: { ref: Ref<ViewInstance> }) {
   const { editor, typing } = useCalculator();
-  const style = useNumberStyle();
-  const scroller = useRef<ScrollViewInstance>(null);
-  const row = useRef<ViewInstance>(null);
-
   const { pieces, result, tail = 0 } = editor;
+  const texts = drawPieces(pieces, useNumberStyle());
   const unread = typing?.fault ? typing.text : '';
-  const hasCursor = !result && (pieces.length > 0 || unread !== '');
   const cursor = pieces.length - tail;
-  const texts = drawPieces(pieces, style);
+
   const line = texts.map((text, index) => <Glyph key={index} text={text} />);
-  if (hasCursor) line.splice(cursor, 0, <View key="cursor" testID="cursor" style={styles.cursor} />);
+  if (!result && (pieces.length > 0 || unread)) line.splice(cursor, 0, CURSOR);
   if (unread) line.splice(cursor, 0, <Glyph key="unread" text={unread} isFaint />);
+  return (
+    <View
+      ref={ref}
+      testID="expression"
+      role="math"
+      aria-label={`Expression: ${texts.join('') || 'empty'}`}
+      style={styles.line}
+    >
+      {line}
+      <Glyph key="end" text={result ? ' =' : ')'.repeat(openBrackets(pieces))} isFaint={!result} />
+    </View>
+  );
+}
+
+/** The expression. A key press renders only its line again. */
+export function Expression({ isCompact }: { isCompact: boolean }) {
+  const scroller = useRef<ScrollViewInstance>(null);
+  const line = useRef<ViewInstance>(null);
 
   const onPress = ({ nativeEvent: { pageX } }: GestureResponderEvent) => {
-    const passed = Array.from(row.current?.children ?? []).filter((view) => {
-      const { left, width } = view.getBoundingClientRect();
-      // A key that presses this control has no place, and puts the cursor at the end.
-      return !pageX || left + width / 2 < pageX;
-    }).length;
-    putCursor(hasCursor && passed > cursor ? passed - 1 : passed);
+    const boxes = Array.from(line.current?.children ?? [], (view) => view.getBoundingClientRect());
+    const glyphs = boxes.filter(({ width }) => width > CURSOR_WIDTH + 1);
+    // A keyboard's press has no place, and puts the cursor at the end.
+    putCursor(pageX ? glyphs.filter(({ left, width }) => left + width / 2 < pageX).length : Infinity);
   };
+  const followTyping = () => useCalculator.getState().editor.tail || scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => tail === 0 && scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={followTyping}
       style={[styles.scroller, !isCompact && styles.roomy]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={styles.grow}
     >
-      <Pressable
-        ref={row}
-        testID="expression"
-        role="button"
-        aria-label={`Expression: ${texts.join('') || 'empty'}`}
-        accessibilityHint="Places the cursor"
-        onPress={onPress}
-        style={styles.row}
-      >
-        {line}
-        <Glyph text={result ? ' =' : ')'.repeat(openBrackets(pieces))} isFaint={!result} />
+      <Pressable role="button" accessibilityHint="Places the cursor" onPress={onPress} style={styles.grow}>
+        <Line ref={line} />
       </Pressable>
     </ScrollView>
   );
 }
 
+const CURSOR_WIDTH = 2;
 const GLYPH = { color: DISPLAY.onDisplay, fontFamily: TYPEFACE.medium, fontSize: 22 };
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, height: TOUCH_TARGET },
   roomy: { marginTop: 'auto' },
-  content: { flexGrow: 1 },
-  row: {
+  grow: { flexGrow: 1 },
+  line: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,5 +94,13 @@ const styles = StyleSheet.create({
   },
   glyph: GLYPH,
   faint: { ...GLYPH, opacity: 0.65 },
-  cursor: { width: 2, height: 26, marginHorizontal: -1, borderRadius: 1, backgroundColor: DISPLAY.onDisplaySoft },
+  cursor: {
+    width: CURSOR_WIDTH,
+    height: 26,
+    marginHorizontal: -1,
+    borderRadius: 1,
+    backgroundColor: DISPLAY.onDisplaySoft,
+  },
 });
+
+const CURSOR = <View key="cursor" style={styles.cursor} />;
