@@ -42,7 +42,7 @@ export async function changeSettings(change: Partial<Settings>): Promise<void> {
   }
 }
 
-const UNGROUPED: NumberStyle = { ...deviceNumberStyle, groupMark: '' };
+export const UNGROUPED: NumberStyle = { ...deviceNumberStyle, groupMark: '' };
 
 export const numberStyleOf = ({ separator }: Settings) => (separator ? deviceNumberStyle : UNGROUPED);
 export const useNumberStyle = () => useSettings(numberStyleOf);

@@ -8,7 +8,7 @@ import { describeError } from '@/lib/calculator';
 import { DETAIL_DIGITS, longDigits, shortFraction } from '@/lib/calculator/details';
 import { writeShown, type ResultPiece } from '@/lib/calculator/pieces';
 import { localizeAll } from '@/lib/decimal';
-import { useNumberStyle } from '@/store/settings';
+import { UNGROUPED, useNumberStyle } from '@/store/settings';
 
 export function ResultDetails({ result, onClose }: { result: ResultPiece; onClose: () => void }) {
   const style = useNumberStyle();
@@ -36,9 +36,9 @@ export function ResultDetails({ result, onClose }: { result: ResultPiece; onClos
         </>
       )}
       <ButtonRow>
-        <Button kind="soft" icon="copy-outline" label="Copy" onPress={() => copy(writeShown(result, style))} />
+        <Button kind="soft" icon="copy-outline" label="Copy" onPress={() => copy(writeShown(result, UNGROUPED))} />
         {digits.ok && digits.value.text !== result.text && (
-          <Button kind="soft" label="Copy all digits" onPress={() => copy(writeShown(digits.value, style))} />
+          <Button kind="soft" label="Copy all digits" onPress={() => copy(writeShown(digits.value, UNGROUPED))} />
         )}
         <Button label="Close" onPress={onClose} />
       </ButtonRow>

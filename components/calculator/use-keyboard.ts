@@ -2,11 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { preview } from '@/lib/calculator/editor';
-import { localize } from '@/lib/decimal';
+import { writeShown } from '@/lib/calculator/pieces';
 import { copyFigure } from '@/services/clipboard';
-import { deviceNumberStyle } from '@/services/locale';
 import { paste, press, putCursor, stepCursor, type, useCalculator } from '@/store/calculator';
-import { useSettings } from '@/store/settings';
+import { UNGROUPED, useSettings } from '@/store/settings';
 
 const COMMANDS = new Map<string, () => void>([
   ['Enter', () => press('=')],
@@ -45,7 +44,7 @@ function onCopy(event: ClipboardEvent): void {
   const shown = result ?? preview(pieces, useSettings.getState());
   if (!shown || document.getSelection()?.toString()) return;
   event.preventDefault();
-  void copyFigure(localize(shown.text, deviceNumberStyle));
+  void copyFigure(writeShown(shown, UNGROUPED));
 }
 
 function listen() {
