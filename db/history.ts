@@ -5,7 +5,7 @@ import type { ResultPiece } from '@/lib/calculator/pieces';
 
 import { inTransaction, withDatabase } from './database';
 
-export const HISTORY_LIMIT = 1000;
+const HISTORY_LIMIT = 1000;
 
 export interface HistoryEntry {
   id: string;

@@ -20,7 +20,6 @@ export const usePremium = () => useEntitlement(isPremiumNow);
 
 const chosenTheme = (settings: { themeId: number }) => settings.themeId;
 
-export const themeIdInForce = () => themeInForce(useSettings.getState().themeId, hasPremium());
 export const useThemeId = () => themeInForce(useSettings(chosenTheme), usePremium());
 
 export async function loadEntitlement(): Promise<void> {

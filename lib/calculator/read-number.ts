@@ -6,7 +6,7 @@ import { attempt, describeError } from './errors';
 import { readTokens, type ReadOptions } from './reader';
 
 /** A field takes this many digits before the decimal mark, and as many after it. */
-export const MAX_FIELD_DIGITS = 30;
+const MAX_FIELD_DIGITS = 30;
 
 export type NumberReading = { ok: true; value: Decimal } | { ok: false; message: string };
 

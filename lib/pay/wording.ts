@@ -12,7 +12,7 @@ export const describeDay = (at: Instant) =>
   new Date(at).toLocaleDateString(undefined, { weekday: 'short', day: 'numeric', month: 'short' });
 
 /** With its seconds if it has any, since they are paid and can make two shifts overlap. */
-export const describeTime = (at: Instant, hourCycle?: HourCycle) =>
+const describeTime = (at: Instant, hourCycle?: HourCycle) =>
   new Date(at).toLocaleTimeString(undefined, {
     hour: '2-digit',
     minute: '2-digit',

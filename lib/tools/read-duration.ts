@@ -4,7 +4,7 @@ import { Decimal } from '@/lib/decimal';
 
 import { SIXTY } from './time';
 
-export const MAX_DURATION_LENGTH = 100;
+const MAX_DURATION_LENGTH = 100;
 
 const SIGN = /^[+\-−–]/;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;

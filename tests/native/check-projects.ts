@@ -52,6 +52,7 @@ test('the Swift source parses', () => {
 
 test('the Android app holds the widget, and takes its link', () => {
   const main = 'android/app/src/main';
+  holds(`${main}/AndroidManifest.xml`, 'android:supportsRtl="false"');
   holds(`${main}/AndroidManifest.xml`, `.widget.${WIDGET_NAME}`, `android:scheme="${APP_LINK.split(':')[0]}"`);
   holds(`${main}/java/${expo.android.package.replaceAll('.', '/')}/widget/${WIDGET_NAME}.java`, 'RNWidgetProvider');
   holds(`${main}/res/xml/widgetprovider_${WIDGET_NAME.toLowerCase()}.xml`, 'appwidget-provider');
