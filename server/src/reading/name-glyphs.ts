@@ -17,8 +17,9 @@ const SETTINGS = [
   { model: 'latin', height: 38, gap: 5 },
 ] as const;
 const MARGIN = 12;
-/** A letter taken for another rarely leaves an equation in one unknown, so letters are held to less than digits. */
-const isConfident = ({ text, confidence }: Character) => confidence >= (/[a-z]/.test(text) ? 0.6 : 0.85);
+const SURE = 0.85;
+/** Enough for a letter: one taken for another rarely leaves an equation in one unknown. */
+const LIKELY = 0.6;
 /** Dots, bars and crosses of lines are known by their shape or not at all. */
 const NAMEABLE = /^[\da-z()[\]%!?/*^√]$/;
 /** Widths over heights. No digit is wider, and no two are narrower. */
@@ -30,6 +31,7 @@ const LOOKALIKES: Record<string, string> = {
   ...Object.fromEntries([...'XYZCKPSUVW'].map((capital) => [capital, capital.toLowerCase()])),
   ...{ '×': 'x', χ: 'x', O: '0', o: '0', 〇: '0', '°': '0', l: '1', I: '1', '：': ':' },
 };
+const isLetter = (text: string) => /[a-z]/.test(text);
 const fold = (text: string) => LOOKALIKES[text] ?? text.normalize('NFKC');
 
 /** The row with a `text` on each glyph that could be read with confidence. */
@@ -41,20 +43,23 @@ export async function nameGlyphs(row: Item[], models: Models): Promise<Item[]> {
   const glyphs = unnamed(parted);
   const readings = glyphs.every((glyph) => first.has(glyph)) ? [first] : [];
 
-  const nameOf = (glyph: Glyph) => {
-    const votes = readings.flatMap((reading) => {
-      const [only, ...more] = reading.get(glyph) ?? [];
-      return more.length > 0 ? 'several' : only && isConfident(only) ? only.text : [];
-    });
-    const [text = ''] = votes;
-    const isTooWide = /\d/.test(text) && widthOf(glyph) > WIDEST_DIGIT * heightOf(glyph);
-    return votes.length >= 2 && NAMEABLE.test(text) && !isTooWide && votes.every((vote) => vote === text)
-      ? text
-      : undefined;
-  };
+  const nameOf = (glyph: Glyph) =>
+    agreedName(
+      glyph,
+      readings.map((reading) => reading.get(glyph) ?? []),
+    );
   for (const setting of SETTINGS.slice(readings.length))
     if (!glyphs.every(nameOf)) readings.push(await readSlots(glyphs, setting, models));
   return mapGlyphs(parted, (glyph) => [{ ...glyph, text: glyph.text ?? nameOf(glyph) }]);
+}
+
+function agreedName(glyph: Glyph, readings: Character[][]): string | undefined {
+  if (readings.some((characters) => characters.length > 1)) return undefined;
+  const votes = readings.flat().filter(({ text, confidence }) => confidence >= (isLetter(text) ? LIKELY : SURE));
+  const text = votes.find((vote) => votes.some((other) => other !== vote && other.text === vote.text))?.text;
+  if (!text || !NAMEABLE.test(text)) return undefined;
+  if (/\d/.test(text) && widthOf(glyph) > WIDEST_DIGIT * heightOf(glyph)) return undefined;
+  return votes.every((vote) => vote.text === text || (isLetter(text) && vote.confidence < SURE)) ? text : undefined;
 }
 
 /** The characters that fall on each glyph, with `x` as a share of its width. */

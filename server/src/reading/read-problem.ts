@@ -17,61 +17,66 @@ export type Reading = { text: string } | { error: 'no_math' } | { error: 'unsupp
 
 /** These bound the work. A picture with more is a page, not one problem. */
 const MOST_LINES = 6;
-const MOST_CANDIDATES = 3;
 const MOST_GLYPHS = 60;
 
 /** A line that is neither words nor a label, with its glyphs named. */
 interface Candidate {
   line: Line;
   row: Item[];
-  isMaths: boolean;
 }
 
 export async function readProblem(picture: Picture, models: Models): Promise<Reading> {
   const lines = findLines(findMarks(await inkOf(picture)), Math.max(picture.width, picture.height));
-  const candidates: Candidate[] = [];
-  const words: string[] = [];
-
-  for (const line of lines.sort((a, b) => widthOf(b) - widthOf(a)).slice(0, MOST_LINES)) {
-    // The crop frame cuts through the lines above and below the one that is wanted.
-    const marks = line.row.flatMap(marksOf);
-    if (marks.filter((mark) => mark.isClipped).length > marks.length / 2 && lines.length > 1) continue;
-
-    const { text, row } = await readWording(line, models.wide);
-    const isFlat = row.every((item) => item.kind === 'glyph');
-    if (row.length === 0 || (isFlat && (isLabel(text) || (isDateOrPhone(text) && isTight(line))))) continue;
-    if (hasWords(text) || row.flatMap(glyphsOf).length > MOST_GLYPHS) {
-      words.push(isFlat ? text : `${text}1+1`);
-    } else if (candidates.length < MOST_CANDIDATES) {
-      const named = await nameGlyphs(row, models);
-      if (!isAnswerBlank(named))
-        candidates.push({ line, row: named, isMaths: mentionsMaths(text) || looksLikeMaths(named, line.size) });
-    }
-  }
-
   try {
-    if (words.some(mentionsMaths)) throw new Unreadable('maths among words');
-    const problem = candidates.find((candidate) => candidate.isMaths);
-    if (!problem) {
-      if (mentionsMaths(words.join(''))) throw new Unreadable('a word problem');
-      return { error: 'no_math' };
-    }
-    const isCrowded = lines.length > MOST_LINES || candidates.length === MOST_CANDIDATES;
-    if (isCrowded || candidates.some((other) => other !== problem && mayBelong(other, problem)))
-      throw new Unreadable('more than one line of maths');
+    const problem = await findProblem(withoutCutLines(lines), models);
+    if (!problem) return { error: 'no_math' };
     if (problem.line.isSoiled) throw new Unreadable('stray ink');
-
     const row = trimRow(problem.row, problem.line.size);
-    return {
-      text: transcribe(
-        row,
-        row.some((item) => item.kind === 'glyph' && item.text === '='),
-      ),
-    };
+    const isEquation = row.some((item) => item.kind === 'glyph' && item.text === '=');
+    return { text: transcribe(row, isEquation) };
   } catch (error) {
     if (error instanceof Unreadable) return { error: 'unsupported', doubt: error.message };
     throw error;
   }
+}
+
+/** A crop frame cuts through the lines above and below the one that is wanted. */
+function withoutCutLines(lines: Line[]): Line[] {
+  const whole = lines.filter((line) => {
+    const marks = line.row.flatMap(marksOf);
+    return marks.filter((mark) => mark.isClipped).length <= marks.length / 2;
+  });
+  return whole.length > 0 ? whole : lines;
+}
+
+/** Undefined if no line is maths. Throws Unreadable as soon as there is more than one plain problem. */
+async function findProblem(lines: Line[], models: Models): Promise<Candidate | undefined> {
+  let problem: Candidate | undefined;
+  const others: Line[] = [];
+  let words = '';
+
+  for (const line of lines.sort((a, b) => widthOf(b) - widthOf(a)).slice(0, MOST_LINES)) {
+    const { text, row } = await readWording(line, models.wide);
+    const isFlat = row.every((item) => item.kind === 'glyph');
+    if (row.length === 0 || (isFlat && (isLabel(text) || (isDateOrPhone(text) && isTight(line))))) continue;
+    if (hasWords(text) || row.flatMap(glyphsOf).length > MOST_GLYPHS) {
+      if (!isFlat || mentionsMaths(text)) throw new Unreadable('maths among words');
+      words += text;
+      continue;
+    }
+    const candidate = { line, row: await nameGlyphs(row, models) };
+    if (isAnswerBlank(candidate.row)) continue;
+    if (mentionsMaths(text) || looksLikeMaths(candidate.row, line.size)) {
+      if (problem || lines.length > MOST_LINES) throw new Unreadable('more than one problem');
+      problem = candidate;
+    } else {
+      others.push(line);
+    }
+  }
+
+  if (!problem && mentionsMaths(words)) throw new Unreadable('a word problem');
+  if (others.some((other) => problem && mayBelong(other, problem))) throw new Unreadable('a loose part');
+  return problem;
 }
 
 /** Its dashes have no spaces round them. */
@@ -90,9 +95,8 @@ function looksLikeMaths(row: Item[], size: number): boolean {
   );
 }
 
-/** Whether another line is a second problem, or could be a part of this one. */
-function mayBelong({ line: other, isMaths }: Candidate, { line, row }: Candidate): boolean {
-  if (isMaths) return true;
+/** Whether another line could be a part of the problem. */
+function mayBelong(other: Line, { line, row }: Candidate): boolean {
   if (overlapY(other, line) <= 0) return overlapX(other, line) > -line.size && -overlapY(other, line) < 1.5 * line.size;
   // A bare number far to the left numbers the question, unless the problem could go on from it.
   return other.left > line.left || (row[0]?.kind === 'glyph' && /[+−÷]/.test(row[0].text ?? ''));

@@ -158,7 +158,9 @@ function pointToken(point: Glyph, before: Item | undefined, after: Item | undefi
     return { kind: 'number', text };
   }
   // Set tight between digits, a raised dot is also the British decimal point.
-  if (before && point.text === '.' && lift > 0.2 && (!isDigitNext || gap > 0.35)) return TIMES;
+  const isOperandNext = after.kind !== 'glyph' || /[\da-z([]/.test(after.text ?? '');
+  const isMidway = !!before && point.left - before.right > 0.6 * gap * size && gap > (isDigitNext ? 0.35 : 0.2);
+  if (point.text === '.' && lift > 0.2 && isOperandNext && isMidway) return TIMES;
   throw new Unreadable('a stray dot');
 }
 

@@ -19,7 +19,7 @@ export function trimRow(row: Item[], size: number): Item[] {
 export const isAnswerBlank = (row: Item[]) => /^[a-z]=[−.]*$/.test(spell(row));
 
 function labelLength(row: Item[], spelling: string, size: number): number {
-  const [label] = /^(\(?(\d{1,3}[a-h]?|[a-h])\)\.?|(\d{1,3}|[a-h])\.|\d{1,3})/.exec(spelling) ?? [''];
+  const [label] = /^(\(?(\d{1,3}[a-h]?|[a-h])\)\.?|(\d{1,3}|[a-h])\.)/.exec(spelling) ?? [''];
   const [before, last, next] = [row[label.length - 2], row[label.length - 1], row[label.length]];
   if (!last || !next) return 0;
   const follower = spelling.charAt(label.length);
@@ -33,7 +33,6 @@ function labelLength(row: Item[], spelling: string, size: number): number {
     if (lean > 0.17 && lean < 0.25) throw new Unreadable('a decimal point or a question number');
     return lean > 0.17 ? label.length : 0;
   }
-  if (/^\d+$/.test(label)) return gap > 1.3 && follower !== '−' && follower !== 'x' ? label.length : 0;
   if (!/^\(\d+\)$/.test(label)) return /^\(\d/.test(label) && gap < 0.3 ? 0 : label.length;
   if (gap < 0.3) return 0;
   if (gap > 1.1 || /\d/.test(follower)) return label.length;
