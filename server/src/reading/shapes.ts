@@ -1,5 +1,5 @@
 /** What a mark is, where its shape alone tells. The recogniser drops or confuses these, and no font changes them. */
-import { heightOf, widthOf } from './box';
+import { centreY, heightOf, widthOf } from './box';
 import type { Mark, Point } from './mark';
 
 /** From, to: shares of the mark's width or height. */
@@ -17,7 +17,6 @@ const meanX = (mark: Mark, rows: Range) => {
   const points = within(mark, [0, 1], rows);
   return (points.reduce((total, point) => total + point.x, 0) / points.length - mark.left) / widthOf(mark);
 };
-const darkest = (points: Point[]) => points.reduce((most, point) => Math.max(most, point.ink), 0);
 const aspectOf = (mark: Mark) => widthOf(mark) / heightOf(mark);
 const fillOf = (mark: Mark) => mark.core.length / (widthOf(mark) * heightOf(mark));
 
@@ -37,11 +36,20 @@ export function isPlus(mark: Mark): boolean {
   ];
   const corners = ends.flatMap((columns) => ends.flatMap((rows) => within(mark, columns, rows)));
   if (corners.length > 0.02 * mark.core.length) return false;
-  // A blurred ÷ has the same outline, but it fades between the bar and the dots.
-  const upright = [1, 2, 3, 4, 5, 6, 7, 8].map((tenth) =>
-    darkest(within(mark, [0.35, 0.65], [tenth / 10, (tenth + 1) / 10])),
-  );
-  return Math.min(...upright) > 0.8 * Math.min(upright[0]!, upright[7]!);
+  // A blurred or bold ÷ has the same outline, but its ink narrows between each dot and the bar.
+  const inkAt = (y: number) =>
+    mark.points.reduce((total, point) => total + point.ink ** 2 * Math.max(0, 2 - Math.abs(point.y - y)), 0);
+  const waists = [mark.top, mark.bottom].map((tip) => {
+    let widest = 0;
+    let waist = 1;
+    for (let share = 0.2; share < 1; share += 0.05) {
+      const ink = inkAt(tip + share * (centreY(mark) - tip));
+      widest = Math.max(widest, ink);
+      waist = Math.min(waist, ink / widest);
+    }
+    return waist;
+  });
+  return waists[0]! * waists[1]! > 0.62;
 }
 
 /** A tall stroke that bows to one side. */
