@@ -1,37 +1,40 @@
 import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-import { useFonts } from 'expo-font';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { loadDraft } from '@/store/draft';
+import { loadLaunchCopy } from '@/store/launch-copy';
 import { loadPreferences, recheck } from '@/store/startup';
 
 const RECHECK_MS = 30_000;
 
 void SplashScreen.preventAutoHideAsync();
-// Before the first render, so that storage opens meanwhile.
-const loading = Promise.allSettled([loadDraft(), loadPreferences()]);
+const loading = Promise.allSettled([
+  loadFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold, ...Ionicons.font }),
+  loadDraft(),
+  loadLaunchCopy(),
+]);
 
-/** Keeps the splash screen up until the typeface and the settings are read, then watches for premium to lapse. */
+/** Keeps the splash screen up until the first screen can be drawn, then watches for premium to lapse. */
 export function useLaunch(): boolean {
-  const [hasFonts, fontError] = useFonts({ SpaceGrotesk_500Medium, SpaceGrotesk_700Bold });
-  const [hasPreferences, setHasPreferences] = useState(false);
-  const isReady = hasPreferences && (hasFonts || fontError !== null);
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => void loading.then(() => setReady(true)), []);
 
   useEffect(() => {
-    void loading.then(() => setHasPreferences(true));
+    if (!isReady) return;
+    SplashScreen.hide();
+    void loadPreferences();
     const timer = setInterval(recheck, RECHECK_MS);
     const subscription = AppState.addEventListener('change', recheck);
     return () => {
       clearInterval(timer);
       subscription.remove();
     };
-  }, []);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
   }, [isReady]);
 
   return isReady;

@@ -21,21 +21,37 @@ test('reloading in the middle of writes keeps premium and what was saved', async
   await expect(button(page, 'Use 42, the result of 6×7')).toBeAttached();
 });
 
-test('a second tab says why it has no data, and gets it once the first closes', async ({ page, context }) => {
+test('a second tab has the settings and premium, and its data once the first closes', async ({ page, context }) => {
   await startTrial(page);
+  await page.keyboard.type('6*7=');
   await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Radians' }).click();
   const second = await context.newPage();
   await second.goto('/tools/discount');
+  await expect(second.getByRole('heading', { name: 'Discount' })).toBeVisible();
+  await tap(second, 'Back');
+  await button(second, 'Equals').waitFor();
+  await second.keyboard.type('cos(pi)');
+  await expect(second.getByTestId('preview')).toHaveText('−1');
+  await tap(second, 'History');
   await expect(second.getByRole('alert')).toContainText('open twice');
   await page.close();
   await expect(async () => {
     await button(second, 'Retry').click({ timeout: 1000 });
-    await expect(second.getByRole('heading', { name: 'Discount' })).toBeVisible({ timeout: 2000 });
+    await expect(entries(second)).toHaveCount(1, { timeout: 2000 });
   }).toPass({ timeout: 20_000 });
-  await tap(second, 'Back');
-  await openTab(second, 'Settings');
-  await expect(second.getByRole('radio', { name: 'Radians' })).toBeChecked();
+});
+
+test('the settings and premium come from SQLite when their launch copy is lost', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Radians' }).click();
+  await page.getByRole('button', { name: /^Premium/ }).click();
+  await tap(page, 'Lifetime');
+  await expect(page.getByRole('button', { name: /yours for life/ })).toBeVisible();
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Radians' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /yours for life/ })).toBeVisible();
 });
 
 test('a link to no screen leads back to the calculator', async ({ page }) => {

@@ -3,7 +3,7 @@ import { isPremium, type Entitlement, type PurchaseKind } from '@/lib/premium';
 import { billing, BillingError, type Offer } from '@/services/billing';
 
 import { createStore } from './create-store';
-import { loadSettings, useSettings } from './settings';
+import { useSettings } from './settings';
 
 interface PremiumState {
   /** Undefined until it has been read. */
@@ -35,8 +35,6 @@ const FAILURES = {
 /** Resolves to what went wrong, if anything did. */
 async function shop(job: () => Promise<Entitlement>): Promise<string | undefined> {
   try {
-    // Storage failed at launch, so the settings are unread too.
-    if (!useEntitlement.getState().entitlement) await loadSettings();
     useEntitlement.setState({ entitlement: await job() });
     useEntitlement.setState({ offers: await billing.getOffers() });
   } catch (error) {

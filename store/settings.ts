@@ -28,7 +28,13 @@ export const useSettings = createStore<Settings & { isUnsaved: boolean }>({
 });
 
 export async function loadSettings(): Promise<void> {
-  useSettings.setState({ ...(await readRecord<Partial<Settings>>(RECORD)) });
+  const before = useSettings.getState();
+  const stored = await readRecord<Partial<Settings>>(RECORD);
+  // What was changed meanwhile is newer.
+  const changed = Object.entries(useSettings.getState()).filter(
+    ([name, value]) => value !== before[name as keyof Settings],
+  );
+  useSettings.setState({ ...stored, ...Object.fromEntries(changed) });
 }
 
 /** Takes effect at once. Only the change is written, so settings that could not be read are not overwritten. */
