@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { Frame } from '@/components/Frame';
 
 export default function NotFoundRoute() {
   return (
     <Frame title="Not found">
-      <EmptyState icon="help-outline" title="There is no such screen" hint="The link may be mistyped.">
+      <BlankSlate icon="help-outline" title="There is no such screen" hint="The link may be mistyped.">
         <Button label="Open the calculator" onPress={() => router.replace('/')} />
-      </EmptyState>
+      </BlankSlate>
     </Frame>
   );
 }

@@ -10,7 +10,7 @@ import { useThemeId } from '@/store/premium';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
-export default function AppLayout() {
+export default function RootStack() {
   const isReady = useLaunch();
   const palette = paletteOf(useThemeId(), useColorScheme() === 'dark' ? 'dark' : 'light');
   if (!isReady) return null;

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { Frame } from '@/components/Frame';
 import { HistoryRow } from '@/components/history/HistoryRow';
 import { IconButton } from '@/components/IconButton';
@@ -31,7 +31,7 @@ export default function HistoryRoute() {
     <Frame title="History" scrolls={false} action={entries?.length ? clear : undefined}>
       {problem && <Notice text={problem} action={{ label: 'Retry', onPress: loadHistory }} />}
       {entries?.length === 0 ? (
-        <EmptyState icon="time-outline" title="No calculations yet" hint="Press = and the result is kept here." />
+        <BlankSlate icon="time-outline" title="No calculations yet" hint="Press = and the result is kept here." />
       ) : (
         <GestureHandlerRootView>
           <FlatList data={entries} windowSize={7} renderItem={({ item }) => <HistoryRow entry={item} />} />

@@ -7,7 +7,7 @@ import type { Rule } from '@/lib/tools/rules';
 import { deviceNumberStyle } from '@/services/locale';
 
 import { Button } from './Button';
-import { Field, type FieldProps } from './Field';
+import { TextField, type FieldProps } from './TextField';
 
 export interface FieldReading {
   value?: Decimal;
@@ -43,11 +43,11 @@ export function NumberField({ signed, ...field }: Props) {
   const { label, value, onChangeText } = field;
   const changeSign = () => onChangeText(MINUS.test(value) ? value.replace(MINUS, '') : value.replace(/^\s*\+?/, '−'));
   return (
-    <Field inputMode="decimal" autoCorrect={false} autoComplete="off" returnKeyType="done" {...field}>
+    <TextField inputMode="decimal" autoCorrect={false} autoComplete="off" returnKeyType="done" {...field}>
       {signed && (
         <Button kind="soft" label="±" spoken={`Change sign: ${label}`} onPress={changeSign} style={styles.sign} />
       )}
-    </Field>
+    </TextField>
   );
 }
 

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CORNER, PRESSED, SPACE, type Palette } from '@/constants/tokens';
 
-import { Field } from './Field';
+import { TextField } from './TextField';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
 import { useLook } from './use-look';
@@ -58,7 +58,7 @@ export function PickerSheet<Value extends string>({ title, options, value, onCha
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Field label="Search" value={query} onChangeText={setQuery} autoCorrect={false} autoCapitalize="none" />
+      <TextField label="Search" value={query} onChangeText={setQuery} autoCorrect={false} autoCapitalize="none" />
       <BottomSheetFlatList
         data={found}
         keyExtractor={(item: Choice<Value>) => item.value}

@@ -1,5 +1,5 @@
 /** The ISO 4217 currencies in use, with their English names from Unicode CLDR. Hermes has no Intl.DisplayNames. */
-export const CURRENCY_NAMES: Record<string, string> = {
+export const NAME_OF_CURRENCY: Record<string, string> = {
   AED: 'United Arab Emirates Dirham',
   AFN: 'Afghan Afghani',
   ALL: 'Albanian Lek',
@@ -158,6 +158,6 @@ export const CURRENCY_NAMES: Record<string, string> = {
 
 /** A currency as a picker lists it. */
 export function currencyChoice(code: string) {
-  const name = CURRENCY_NAMES[code];
+  const name = NAME_OF_CURRENCY[code];
   return { value: code, label: name ? `${code} · ${name}` : code };
 }

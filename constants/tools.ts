@@ -13,7 +13,7 @@ export interface Tool {
 }
 
 // prettier-ignore
-export const TOOLS = [
+export const CATALOGUE = [
   { route: 'currency', name: 'Currency', hint: '30 currencies, also offline', icon: 'cash-outline', color: '#059669', premium: true },
   { route: 'units', name: 'Units', hint: 'Length, mass and more', icon: 'swap-horizontal-outline', color: '#3B82F6', premium: false },
   { route: 'time', name: 'Time', hint: 'Durations and hours', icon: 'time-outline', color: '#8B5CF6', premium: false },

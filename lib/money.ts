@@ -13,6 +13,6 @@ export function minorUnits(currency: string): number {
 export const roundMoney = (amount: Decimal, currency: string) => amount.round(minorUnits(currency));
 
 /** The figure alone, such as `1,234.50`. */
-export function formatMoney(amount: Decimal, currency: string, style: NumberStyle): string {
+export function writeMoney(amount: Decimal, currency: string, style: NumberStyle): string {
   return localize(amount.toFixed(minorUnits(currency)), style);
 }

@@ -27,7 +27,7 @@ export async function fileForUpload(name: string): Promise<Blob> {
   return { uri: await locateFile(name), name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
 }
 
-export async function deleteFile(name: string): Promise<void> {
+export async function eraseFile(name: string): Promise<void> {
   remove(new File(folder(), name));
 }
 

@@ -15,7 +15,7 @@ export async function fileForUpload(name: string): Promise<Blob> {
   return (await fetch(await locateFile(name))).blob();
 }
 
-export async function deleteFile(name: string): Promise<void> {
+export async function eraseFile(name: string): Promise<void> {
   await deleteFileRow(name);
 }
 

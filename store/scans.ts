@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { deleteScan, insertPendingScan, recoverScans, updateScan } from '@/db/scans';
 import type { Failure } from '@/lib/scan/failure';
 import type { Outcome, ScanRecord, Standing } from '@/lib/scan/record';
-import { deleteFile, fileForUpload, writeFile } from '@/services/files';
+import { eraseFile, fileForUpload, writeFile } from '@/services/files';
 import { getInstallId } from '@/services/install-id';
 import { requestSolution } from '@/services/solve';
 
@@ -47,7 +47,7 @@ async function readOnce(): Promise<void> {
 export const loadScans = () =>
   succeeds(readOnce, 'Past scans cannot be opened. If the app is open twice, close the other one.');
 
-const deletePictures = ({ image, imageThumb }: ScanRecord) => Promise.all([image, imageThumb].map(deleteFile));
+const deletePictures = ({ image, imageThumb }: ScanRecord) => Promise.all([image, imageThumb].map(eraseFile));
 
 async function setStanding({ id, image, imageThumb, createdAt }: ScanRecord, standing: Standing): Promise<void> {
   const changed = { id, image, imageThumb, createdAt, ...standing };

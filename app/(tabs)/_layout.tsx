@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/components/use-look';
 import { TAB_BAR_HEIGHT, TYPEFACE } from '@/constants/tokens';
 
-const TABS = [
+const TAB_ITEMS = [
   { name: 'index', title: 'Calculator', icon: 'calculator-outline' },
   { name: 'tools', title: 'Tools', icon: 'grid-outline' },
   { name: 'settings', title: 'Settings', icon: 'settings-outline' },
@@ -25,7 +25,7 @@ export default function TabsLayout() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, borderColor: palette.hairline, backgroundColor: palette.bar },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {TAB_ITEMS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { router } from 'expo-router';
 import { Pressable } from 'react-native';
 
-import { Card, paintCard } from '@/components/Card';
+import { Panel, paintPanel } from '@/components/Panel';
 import { Frame } from '@/components/Frame';
 import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
@@ -17,7 +17,7 @@ import { useEntitlement, usePremium } from '@/store/premium';
 import { useSettings } from '@/store/settings';
 
 export default function SettingsRoute() {
-  const [{ card }, palette] = useLook(paintCard);
+  const [{ card }, palette] = useLook(paintPanel);
   const isUnsaved = useSettings((settings) => settings.isUnsaved);
   const { entitlement } = useEntitlement();
   const premium = usePremium();
@@ -39,20 +39,20 @@ export default function SettingsRoute() {
         </IconRow>
       </Pressable>
       <Txt kind="caption">Theme</Txt>
-      <Card>
+      <Panel>
         <ThemePicker />
-      </Card>
+      </Panel>
       <Txt kind="caption">Numbers</Txt>
-      <Card>
+      <Panel>
         <NumberSettings />
-      </Card>
+      </Panel>
       <Txt kind="caption">Your data</Txt>
-      <Card>
+      <Panel>
         <Txt kind="hint">
           There are no ads and no accounts. Your data stays on this device, apart from photos that you send to Scan.
         </Txt>
         <DeleteAllData />
-      </Card>
+      </Panel>
     </Frame>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Frame } from '@/components/Frame';
 import { ToolTile } from '@/components/tools/ToolTile';
 import { SPACE } from '@/constants/tokens';
-import { TOOLS } from '@/constants/tools';
+import { CATALOGUE } from '@/constants/tools';
 
 export default function ToolsRoute() {
   const { width, fontScale } = useWindowDimensions();
@@ -12,7 +12,7 @@ export default function ToolsRoute() {
   return (
     <Frame isTab title="Tools">
       <View style={styles.grid}>
-        {TOOLS.map((tool) => (
+        {CATALOGUE.map((tool) => (
           <View key={tool.route} style={[styles.cell, { width: `${100 / columns}%` }]}>
             <ToolTile tool={tool} />
           </View>

@@ -5,9 +5,9 @@ import { notNegative } from '@/lib/tools/rules';
 import { useRates } from '@/store/rates';
 import { changeSettings, useSettings } from '@/store/settings';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { NumberField } from '../NumberField';
-import { ResultCard } from '../ResultCard';
+import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { PickerPair } from '../tools/PickerPair';
 import { equation, useFigures } from '../tools/use-figures';
@@ -26,16 +26,16 @@ export function CurrencyConverter({ set, now }: { set: RateSet; now: Date }) {
 
   return (
     <>
-      <Card>
+      <Panel>
         <NumberField label="Amount" unit={from} {...amount.field} />
         <PickerPair
           options={codes.map(currencyChoice)}
           {...{ from, to, errorOf }}
           onChange={(lastFromCurrency, lastToCurrency) => changeSettings({ lastFromCurrency, lastToCurrency })}
         />
-      </Card>
+      </Panel>
       {amount.value && rate ? (
-        <ResultCard
+        <AnswerPanel
           caption={`In ${to}`}
           figure={figures.money(exchange(amount.value, rate, to), to)}
           sentence={equation(`1 ${from}`, `${figures.rate(rate)} ${to}`)}

@@ -1,7 +1,7 @@
 import { refreshRates, useRates } from '@/store/rates';
 
 import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { BlankSlate } from '../BlankSlate';
 
 const OFFLINE_HINT = 'Connect to the internet once. After that, conversion also works offline.';
 
@@ -11,7 +11,7 @@ export function NoRates({ isOnline }: { isOnline: boolean | undefined }) {
   const hint = isOnline === false ? OFFLINE_HINT : failure;
   if (isFetching || !hint) {
     return (
-      <EmptyState
+      <BlankSlate
         icon="cloud-download-outline"
         title="Downloading rates…"
         hint="After this, conversion also works offline."
@@ -19,8 +19,8 @@ export function NoRates({ isOnline }: { isOnline: boolean | undefined }) {
     );
   }
   return (
-    <EmptyState icon="cloud-offline-outline" title="Rates not yet downloaded" hint={hint}>
+    <BlankSlate icon="cloud-offline-outline" title="Rates not yet downloaded" hint={hint}>
       <Button label="Retry" onPress={refreshRates} />
-    </EmptyState>
+    </BlankSlate>
   );
 }

@@ -3,9 +3,9 @@ import { minorUnits } from '@/lib/money';
 import { applyDiscounts, discountRule, priceRule } from '@/lib/tools/discount';
 import { deviceCurrency } from '@/services/locale';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { NumberField } from '../NumberField';
-import { ResultCard, ResultLine } from '../ResultCard';
+import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { FieldRow } from '../tools/FieldRow';
 import { NoResult } from '../tools/NoResult';
 import { useFigures } from '../tools/use-figures';
@@ -26,21 +26,21 @@ export function DiscountCalculator() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <NumberField label="Original price" {...price.field} />
         <FieldRow>
           <NumberField label="Discount" unit="%" {...first.field} />
           <NumberField label="Second discount" unit="%" placeholder="Optional" {...second.field} />
         </FieldRow>
-      </Card>
+      </Panel>
       {sale ? (
-        <ResultCard
+        <AnswerPanel
           caption="Final price"
           figure={figures.money(sale.finalPrice)}
           sentence={second.value && `Together the discounts take off ${figures.result(sale.overall)}%.`}
         >
-          <ResultLine label="You save" figure={figures.money(sale.saving)} />
-        </ResultCard>
+          <AnswerLine label="You save" figure={figures.money(sale.saving)} />
+        </AnswerPanel>
       ) : (
         <NoResult caption="Final price" fields={[price, first, second]} prompt="Enter a price and a discount." />
       )}

@@ -3,7 +3,7 @@ import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { goBack } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { swallowClick } from '@/components/swallow-click';
@@ -54,7 +54,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
       onSwipeableWillOpen={forget}
       containerStyle={styles.swipeable}
     >
-      <Card style={styles.row}>
+      <Panel style={styles.row}>
         <Pressable
           role="button"
           aria-label={`Use ${figure}, the result of ${expression}`}
@@ -67,7 +67,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
           <Txt kind="title">{figure}</Txt>
         </Pressable>
         <IconButton icon="close-outline" spoken={`Delete ${expression}`} color={palette.textSoft} onPress={forget} />
-      </Card>
+      </Panel>
     </Swipeable>
   );
 });

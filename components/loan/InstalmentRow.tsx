@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTENT_WIDTH, SPACE, type Palette } from '@/constants/tokens';
 import type { Instalment } from '@/lib/tools/loan';
 
-import { ResultLine } from '../ResultCard';
+import { AnswerLine } from '../AnswerPanel';
 import { useFigures } from '../tools/use-figures';
 import { Txt } from '../Txt';
 import { useLook } from '../use-look';
 import { writeDueDay } from './due-day';
 
-const COLUMNS = [
+const AMOUNTS = [
   ['interest', 'Interest'],
   ['repaid', 'Principal'],
   ['balance', 'Balance'],
@@ -26,8 +26,8 @@ export function useFitsColumns(instalments: readonly Instalment[]): boolean {
   // No figure is above the first month's debt: the principal and its interest.
   const [first] = instalments;
   const longest = first ? money(first.balance.add(first.payment)).length : 0;
-  const room = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l - (COLUMNS.length - 1) * SPACE.s;
-  return COLUMNS.length * longest * DIGIT_WIDTH * fontScale <= room;
+  const room = Math.min(width, CONTENT_WIDTH) - 2 * SPACE.l - (AMOUNTS.length - 1) * SPACE.s;
+  return AMOUNTS.length * longest * DIGIT_WIDTH * fontScale <= room;
 }
 
 interface Props {
@@ -42,7 +42,7 @@ export const InstalmentRow = memo(function InstalmentRow({ instalment, startDay,
   const { money } = useFigures();
   const day = writeDueDay(startDay, instalment.number);
   const payment = money(instalment.payment);
-  const cells = COLUMNS.map(([part, heading]) => ({ heading, figure: money(instalment[part]) }));
+  const cells = AMOUNTS.map(([part, heading]) => ({ heading, figure: money(instalment[part]) }));
   const spoken = cells.map(({ heading, figure }) => `${heading} ${figure}`).join(', ');
   return (
     <View
@@ -66,7 +66,7 @@ export const InstalmentRow = memo(function InstalmentRow({ instalment, startDay,
           ))}
         </View>
       ) : (
-        cells.map(({ heading, figure }) => <ResultLine key={heading} label={heading} figure={figure} />)
+        cells.map(({ heading, figure }) => <AnswerLine key={heading} label={heading} figure={figure} />)
       )}
     </View>
   );
@@ -86,7 +86,7 @@ export function InstalmentHeadings() {
         </Txt>
       </View>
       <View style={styles.cells}>
-        {COLUMNS.map(([, heading], index) => (
+        {AMOUNTS.map(([, heading], index) => (
           <Txt key={heading} kind="caption" style={[styles.cell, index === 0 && styles.firstCell]}>
             {heading}
           </Txt>

@@ -5,7 +5,7 @@ import { minorUnits } from '@/lib/money';
 import { monthsOf, principalRule, rateRule, termRule, type TermUnit } from '@/lib/tools/loan';
 import { deviceCurrency } from '@/services/locale';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { DateTimeField } from '../DateTimeField';
 import { NumberField } from '../NumberField';
 import { Pills } from '../Pills';
@@ -30,7 +30,7 @@ export function LoanCalculator() {
   return (
     <>
       <Pills label="Unit of the term" options={TERM_UNITS} value={unit} onChange={setUnit} />
-      <Card>
+      <Panel>
         <FieldRow>
           <NumberField label="Principal" {...principal.field} />
           <NumberField label="Annual rate" unit="%" {...rate.field} />
@@ -39,7 +39,7 @@ export function LoanCalculator() {
           <NumberField label="Term" unit={unit} {...term.field} />
           <DateTimeField mode="date" label="Start date" value={startDay} onChange={setStartDay} />
         </FieldRow>
-      </Card>
+      </Panel>
       {principal.value && rate.value && term.value ? (
         <LoanSummary
           loan={{

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { planRepayment, type Loan } from '@/lib/tools/loan';
 
 import { Button } from '../Button';
-import { ResultCard, ResultLine } from '../ResultCard';
+import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { useFigures } from '../tools/use-figures';
 import { AmortisationTable } from './AmortisationTable';
 import { writeDueDay } from './due-day';
@@ -23,15 +23,15 @@ export function LoanSummary({ loan, startDay }: { loan: Loan; startDay: string }
 
   return (
     <>
-      <ResultCard
+      <AnswerPanel
         caption="Monthly payment"
         figure={money(payment)}
         sentence={count < loan.months ? `${schedule} The rounded payment clears the loan early.` : schedule}
       >
-        {!lastPayment.equals(payment) && <ResultLine label="Last payment" figure={money(lastPayment)} />}
-        <ResultLine label="Total paid" figure={money(totalPaid)} />
-        <ResultLine label="Total interest" figure={money(totalInterest)} />
-      </ResultCard>
+        {!lastPayment.equals(payment) && <AnswerLine label="Last payment" figure={money(lastPayment)} />}
+        <AnswerLine label="Total paid" figure={money(totalPaid)} />
+        <AnswerLine label="Total interest" figure={money(totalInterest)} />
+      </AnswerPanel>
       <Button label="Amortisation table" icon="list-outline" onPress={openTable} />
       {showsTable && <AmortisationTable {...{ instalments, startDay }} onClose={() => setShowsTable(false)} />}
     </>

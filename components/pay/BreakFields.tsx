@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { IconButton } from '@/components/IconButton';
 import { IconRow } from '@/components/IconRow';
 import { Txt } from '@/components/Txt';
@@ -24,7 +24,7 @@ export function BreakFields({ shift, errors, editable, onChange }: Props) {
         const name = `Break ${index + 1}`;
         const hint = pause.end === null ? 'Unpaid, and lasts until the shift ends' : 'Unpaid';
         return (
-          <Card key={index}>
+          <Panel key={index}>
             <IconRow icon="cafe-outline" color={palette.accent} name={name} hint={hint}>
               {editable && (
                 <IconButton
@@ -46,7 +46,7 @@ export function BreakFields({ shift, errors, editable, onChange }: Props) {
                 {errors[index]}
               </Txt>
             )}
-          </Card>
+          </Panel>
         );
       })}
       {editable && (

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { IconButton } from '@/components/IconButton';
 import { IconRow } from '@/components/IconRow';
-import { ResultLine } from '@/components/ResultCard';
+import { AnswerLine } from '@/components/AnswerPanel';
 import { Txt } from '@/components/Txt';
 import { usePalette } from '@/components/use-look';
 import { Decimal } from '@/lib/decimal';
@@ -31,7 +31,7 @@ export function JobCard({ job, totals, running }: Props) {
   const { id, name, colour, rules } = job;
   const week = totals.length > 0 ? totals : [{ currency: rules.currency, earnings: Decimal.ZERO, seconds: 0 }];
   return (
-    <Card role="group" aria-label={name}>
+    <Panel role="group" aria-label={name}>
       <IconRow icon="briefcase-outline" color={colour} name={name} hint={figures.hourly(rules)}>
         <IconButton
           icon={premium ? 'create-outline' : 'eye-outline'}
@@ -41,7 +41,7 @@ export function JobCard({ job, totals, running }: Props) {
         />
       </IconRow>
       {week.map(({ currency, earnings, seconds }) => (
-        <ResultLine
+        <AnswerLine
           key={currency}
           label={`This week · ${describeLength(seconds)}`}
           figure={figures.money(earnings, currency)}
@@ -61,6 +61,6 @@ export function JobCard({ job, totals, running }: Props) {
           onPress={() => router.navigate({ pathname: '/tools/pay/live', params: { job: id } })}
         />
       )}
-    </Card>
+    </Panel>
   );
 }

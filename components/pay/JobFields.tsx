@@ -1,16 +1,16 @@
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { DateTimeField } from '@/components/DateTimeField';
-import { Field } from '@/components/Field';
+import { TextField } from '@/components/TextField';
 import { NumberField } from '@/components/NumberField';
 import { PickerField } from '@/components/PickerField';
 import { Swatch, Swatches } from '@/components/Swatch';
 import { FieldRow } from '@/components/tools/FieldRow';
 import { Txt } from '@/components/Txt';
-import { CURRENCY_NAMES, currencyChoice } from '@/constants/currencies';
+import { NAME_OF_CURRENCY, currencyChoice } from '@/constants/currencies';
 import { JOB_COLOURS } from '@/constants/pay';
 import type { JobErrors, JobForm } from '@/lib/pay/job-form';
 
-const CURRENCIES = Object.keys(CURRENCY_NAMES).map(currencyChoice);
+const CURRENCIES = Object.keys(NAME_OF_CURRENCY).map(currencyChoice);
 
 interface Props {
   form: JobForm;
@@ -36,8 +36,8 @@ export function JobFields({ form, errors, disabled, onChange }: Props) {
 
   return (
     <>
-      <Card>
-        <Field label="Name" autoCapitalize="words" returnKeyType="done" {...typed('name')} />
+      <Panel>
+        <TextField label="Name" autoCapitalize="words" returnKeyType="done" {...typed('name')} />
         <NumberField label="Base hourly rate" unit={form.currency} {...typed('baseRate')} />
         <PickerField label="Currency" options={CURRENCIES} {...picked('currency')} />
         <Txt kind="caption">Colour</Txt>
@@ -53,8 +53,8 @@ export function JobFields({ form, errors, disabled, onChange }: Props) {
             />
           ))}
         </Swatches>
-      </Card>
-      <Card>
+      </Panel>
+      <Panel>
         <FieldRow>
           <DateTimeField mode="time" label="Night starts" {...picked('nightStart')} />
           <DateTimeField mode="time" label="Night ends" {...picked('nightEnd')} />
@@ -85,7 +85,7 @@ export function JobFields({ form, errors, disabled, onChange }: Props) {
           {...typed('overtimeMultiplier')}
         />
         <Txt kind="hint">Where several multipliers apply, only the highest is paid.</Txt>
-      </Card>
+      </Panel>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { usePremium } from '@/store/premium';
 import { showShiftsAround } from '@/store/shifts-view';
 
@@ -15,13 +15,13 @@ const addJob = <Button icon="add-outline" label="Add job" onPress={() => router.
 
 export function NoJobs() {
   return (
-    <EmptyState
+    <BlankSlate
       icon="briefcase-outline"
       title="Add your first job"
       hint="Set its rates once, and every shift is priced."
     >
       {addJob}
-    </EmptyState>
+    </BlankSlate>
   );
 }
 

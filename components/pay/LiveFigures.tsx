@@ -1,4 +1,4 @@
-import { ResultCard, ResultLine } from '@/components/ResultCard';
+import { AnswerPanel, AnswerLine } from '@/components/AnswerPanel';
 import { useNow } from '@/components/use-now';
 import { currentRate, paidSeconds, priceShift } from '@/lib/pay/price';
 import { openBreakOf, secondsIn, spanUntil } from '@/lib/pay/spans';
@@ -14,18 +14,18 @@ export function LiveFigures({ shift, earlier }: Running) {
   const now = useNow(1000).getTime();
   const pay = priceShift(shift, earlier, now);
   return (
-    <ResultCard
+    <AnswerPanel
       ticks
       caption="Earned so far"
       figure={figures.money(pay.earnings, shift.rules.currency)}
       sentence={`Since ${describeMoment(shift.start, deviceHourCycle)}`}
     >
-      <ResultLine label="Elapsed" figure={describeStopwatch(secondsIn(spanUntil(shift, now)))} />
-      <ResultLine label="Paid time" figure={describeStopwatch(paidSeconds(pay))} />
-      <ResultLine
+      <AnswerLine label="Elapsed" figure={describeStopwatch(secondsIn(spanUntil(shift, now)))} />
+      <AnswerLine label="Paid time" figure={describeStopwatch(paidSeconds(pay))} />
+      <AnswerLine
         label="Rate now"
         figure={openBreakOf(shift) ? 'Unpaid break' : figures.band(currentRate(shift, earlier, now))}
       />
-    </ResultCard>
+    </AnswerPanel>
   );
 }

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
-import { ResultCard } from '@/components/ResultCard';
+import { AnswerPanel } from '@/components/AnswerPanel';
 import { openBreakOf } from '@/lib/pay/spans';
 import type { Running } from '@/lib/pay/timesheet';
 import type { Job, Shift, Verdict } from '@/lib/pay/types';
@@ -58,7 +58,7 @@ export function LiveShift({ job, running, last }: { job: Job; running?: Running;
           currency={last.rules.currency}
         />
       ) : (
-        <ResultCard caption="Not clocked in" sentence="Clock in to see your earnings grow by the second." />
+        <AnswerPanel caption="Not clocked in" sentence="Clock in to see your earnings grow by the second." />
       )}
       {!!refusal && <Notice text={refusal} />}
       {running ? (

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 
 /** For a link to a job or shift that is not stored. */
 export function Missing({ what }: { what: 'job' | 'shift' }) {
   return (
-    <EmptyState icon="search-outline" title={`No such ${what}`} hint="It may have been deleted.">
+    <BlankSlate icon="search-outline" title={`No such ${what}`} hint="It may have been deleted.">
       <Button label="Show jobs" onPress={() => router.dismissTo('/tools/pay')} />
-    </EmptyState>
+    </BlankSlate>
   );
 }

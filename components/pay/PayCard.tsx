@@ -1,4 +1,4 @@
-import { ResultCard, ResultLine } from '@/components/ResultCard';
+import { AnswerPanel, AnswerLine } from '@/components/AnswerPanel';
 import type { Pay } from '@/lib/pay/types';
 import { describeLength } from '@/lib/pay/wording';
 
@@ -16,14 +16,14 @@ interface Props {
 export function PayCard({ pay, currency, ...card }: Props) {
   const figures = usePayFigures();
   return (
-    <ResultCard {...card} figure={figures.money(pay.earnings, currency)}>
+    <AnswerPanel {...card} figure={figures.money(pay.earnings, currency)}>
       {pay.bands.map((band) => (
-        <ResultLine
+        <AnswerLine
           key={band.band}
           label={`${figures.band(band)} · ${describeLength(band.seconds)}`}
           figure={figures.money(band.amount, currency)}
         />
       ))}
-    </ResultCard>
+    </AnswerPanel>
   );
 }

@@ -10,7 +10,7 @@ import { describePeriod, type PeriodUnit } from '@/lib/pay/period';
 import type { Span } from '@/lib/pay/types';
 import { showShiftsAround, showShiftsBy } from '@/store/shifts-view';
 
-const UNITS = [
+const PERIOD_PILLS = [
   { value: 'week', label: 'Week' },
   { value: 'month', label: 'Month' },
 ] as const;
@@ -21,7 +21,7 @@ export function PeriodBar({ unit, period, isPresent }: { unit: PeriodUnit; perio
   return (
     <>
       <View style={[styles.row, styles.wraps]}>
-        <Pills label="Period" options={UNITS} value={unit} onChange={showShiftsBy} />
+        <Pills label="Period" options={PERIOD_PILLS} value={unit} onChange={showShiftsBy} />
         {!isPresent && <Button kind="soft" label="Today" style={styles.today} onPress={() => showShiftsAround(null)} />}
       </View>
       <View style={styles.row}>

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Field } from '@/components/Field';
+import { Panel } from '@/components/Panel';
+import { TextField } from '@/components/TextField';
 import { PickerField } from '@/components/PickerField';
 import { useNow } from '@/components/use-now';
 import {
@@ -70,7 +70,7 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
   return (
     <>
       <ReadOnlyNotice />
-      <Card>
+      <Panel>
         <PickerField
           label="Job"
           options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
@@ -88,7 +88,7 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
         {canEnd && form.end !== null && form.endDate === null && (
           <Button kind="soft" label="Ends on another day" onPress={() => change({ endDate: endDateOf(form, form) })} />
         )}
-        <Field
+        <TextField
           label="Note"
           multiline
           readOnly={!premium}
@@ -96,7 +96,7 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
           error={noteProblem(note)}
           onChangeText={setNote}
         />
-      </Card>
+      </Panel>
       <BreakFields shift={form} errors={errors.breaks} editable={premium} onChange={(breaks) => change({ breaks })} />
       {read.ok && <ShiftPreview times={read.times} job={job} stored={shift} now={now} />}
       <EditorFooter

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ResultCard, ResultLine } from '@/components/ResultCard';
+import { BlankSlate } from '@/components/BlankSlate';
+import { AnswerPanel, AnswerLine } from '@/components/AnswerPanel';
 import { SPACE } from '@/constants/tokens';
 import { dateOf } from '@/lib/pay/shift-form';
 import { describeLength } from '@/lib/pay/wording';
@@ -32,19 +32,19 @@ export function ShiftList() {
     <View style={styles.stack}>
       <PeriodBar {...{ unit, period, isPresent }} />
       {totals.length > 0 && (
-        <ResultCard caption="Totals">
+        <AnswerPanel caption="Totals">
           {sheet?.jobs.flatMap((job) =>
             totals
               .filter(({ jobId }) => jobId === job.id)
               .map(({ currency, earnings, seconds }) => (
-                <ResultLine
+                <AnswerLine
                   key={`${job.id} ${currency}`}
                   label={`${job.name} · ${describeLength(seconds)}`}
                   figure={figures.money(earnings, currency)}
                 />
               )),
           )}
-        </ResultCard>
+        </AnswerPanel>
       )}
     </View>
   );
@@ -60,7 +60,7 @@ export function ShiftList() {
         ListHeaderComponent={header}
         ListEmptyComponent={
           sheet ? (
-            <EmptyState icon="calendar-outline" title={`No shifts in this ${unit}`} hint={hint} />
+            <BlankSlate icon="calendar-outline" title={`No shifts in this ${unit}`} hint={hint} />
           ) : (
             <Unread retry={retry} />
           )

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { paintCard } from '@/components/Card';
-import { ResultLine } from '@/components/ResultCard';
+import { paintPanel } from '@/components/Panel';
+import { AnswerLine } from '@/components/AnswerPanel';
 import { Txt } from '@/components/Txt';
 import { useLook } from '@/components/use-look';
 import { PRESSED, SPACE } from '@/constants/tokens';
@@ -18,7 +18,7 @@ import { usePayFigures } from './use-pay-figures';
 export const openShift = (id: string) => router.navigate({ pathname: '/tools/pay/shift', params: { id } });
 
 export const ShiftRow = memo(function ShiftRow({ shift, job }: { shift: PricedShift; job?: Job }) {
-  const [{ card }] = useLook(paintCard);
+  const [{ card }] = useLook(paintPanel);
   const figures = usePayFigures();
   return (
     <Pressable
@@ -30,7 +30,7 @@ export const ShiftRow = memo(function ShiftRow({ shift, job }: { shift: PricedSh
       <Txt kind="strong">
         {describeDay(shift.start)}, {describeTimes(shift, deviceHourCycle)}
       </Txt>
-      <ResultLine
+      <AnswerLine
         label={`${job?.name} · ${describeLength(paidSeconds(shift.pay))}`}
         figure={figures.money(shift.pay.earnings, shift.rules.currency)}
       />

@@ -1,13 +1,13 @@
 import { BAND_NAMES } from '@/constants/pay';
 import { localize, type Decimal } from '@/lib/decimal';
-import { formatMoney, roundMoney } from '@/lib/money';
+import { writeMoney, roundMoney } from '@/lib/money';
 import type { PayRules, Rate } from '@/lib/pay/types';
 import { useNumberStyle } from '@/store/settings';
 
 export function usePayFigures() {
   const style = useNumberStyle();
   const inFull = (value: Decimal) => localize(value.toString(), style);
-  const money = (amount: Decimal, currency: string) => `${formatMoney(amount, currency, style)} ${currency}`;
+  const money = (amount: Decimal, currency: string) => `${writeMoney(amount, currency, style)} ${currency}`;
   return {
     money,
     /** A rate finer than the minor unit keeps all its digits. */

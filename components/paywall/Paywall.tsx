@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { Frame } from '@/components/Frame';
 import { IconRow } from '@/components/IconRow';
 import { Notice } from '@/components/Notice';
 import { Txt } from '@/components/Txt';
 import { usePalette } from '@/components/use-look';
-import { ECB_CREDIT, TOOLS } from '@/constants/tools';
+import { ECB_CREDIT, CATALOGUE } from '@/constants/tools';
 import { loadOffers, purchase, restorePurchases, useEntitlement, usePremium } from '@/store/premium';
 
 import { describePremium } from './describe-premium';
@@ -41,12 +41,12 @@ export function Paywall({ onUnlocked }: { onUnlocked?: () => void }) {
       {entitlement && entitlement.kind !== 'none' && (
         <Notice kind="info" text={describePremium(entitlement, premium)} />
       )}
-      <Card>
-        {TOOLS.filter((tool) => tool.premium).map(({ name, hint, icon, color }) => (
+      <Panel>
+        {CATALOGUE.filter((tool) => tool.premium).map(({ name, hint, icon, color }) => (
           <IconRow key={name} {...{ name, hint, icon, color }} />
         ))}
         <IconRow name="All nine themes" hint="In light and dark" icon="color-palette-outline" color={palette.accent} />
-      </Card>
+      </Panel>
       {failure && <Notice text={failure.text} action={{ label: 'Retry', onPress: () => run(failure.retry) }} />}
       {offers.map(({ kind, price }, index) => (
         <Button

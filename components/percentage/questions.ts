@@ -12,7 +12,7 @@ export interface Question {
   sentence: (x: string, y: string, answer: string) => string;
 }
 
-export const QUESTIONS = {
+export const PERCENT_QUESTIONS = {
   of: {
     label: 'X% of Y',
     fields: { x: 'Percentage (X)', y: 'Number (Y)' },
@@ -36,4 +36,4 @@ export const QUESTIONS = {
   },
 } satisfies Record<string, Question>;
 
-export type QuestionId = keyof typeof QUESTIONS;
+export type QuestionId = keyof typeof PERCENT_QUESTIONS;

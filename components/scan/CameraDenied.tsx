@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Dialog } from '@/components/Dialog';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { Txt } from '@/components/Txt';
 
 export function CameraDenied({ onPick }: { onPick: () => void }) {
@@ -13,7 +13,7 @@ export function CameraDenied({ onPick }: { onPick: () => void }) {
   // A page cannot open the browser's settings.
   const openSettings = () => (Platform.OS === 'web' ? setExplaining(true) : Linking.openSettings());
   return (
-    <EmptyState
+    <BlankSlate
       icon="videocam-off-outline"
       title="Camera access is off"
       hint="Scan needs the camera to photograph a problem. Allow it in Settings, or use a photo from your library."
@@ -31,6 +31,6 @@ export function CameraDenied({ onPick }: { onPick: () => void }) {
           <Button label="OK" onPress={close} />
         </Dialog>
       )}
-    </EmptyState>
+    </BlankSlate>
   );
 }

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { usePalette } from '@/components/use-look';
 
@@ -8,12 +8,12 @@ export function Progress({ uploaded }: { uploaded: number }) {
   const palette = usePalette();
   const words = uploaded < 1 ? `Sending the photo… ${Math.floor(100 * uploaded)}%` : 'Solving…';
   return (
-    <Card style={styles.row}>
+    <Panel style={styles.row}>
       <ActivityIndicator aria-label="Working" color={palette.accent} />
       <Txt aria-live="polite" kind="strong" style={styles.words}>
         {words}
       </Txt>
-    </Card>
+    </Panel>
   );
 }
 

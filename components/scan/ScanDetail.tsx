@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { Card } from '@/components/Card';
-import { ResultCard } from '@/components/ResultCard';
+import { Panel } from '@/components/Panel';
+import { AnswerPanel } from '@/components/AnswerPanel';
 import { Txt } from '@/components/Txt';
 import { describeFailure, type Failure } from '@/lib/scan/failure';
 import type { ScanRecord } from '@/lib/scan/record';
@@ -22,12 +22,12 @@ export const backToScanner = () => router.dismissTo('/tools/scan');
 function FailureNotice({ failure }: { failure: Failure }) {
   const { title, hint } = describeFailure(failure);
   return (
-    <Card role="alert">
+    <Panel role="alert">
       <Txt kind="title" tone="error">
         {title}
       </Txt>
       <Txt tone="textSoft">{hint}</Txt>
-    </Card>
+    </Panel>
   );
 }
 
@@ -41,7 +41,7 @@ export function ScanDetail({ scan }: { scan: ScanRecord }) {
 
   return (
     <>
-      <Card>
+      <Panel>
         <StoredPicture name={scan.image} spoken="The photo that was sent" style={styles.photo} />
         {scan.status === 'done' && (
           <>
@@ -51,11 +51,11 @@ export function ScanDetail({ scan }: { scan: ScanRecord }) {
             </Txt>
           </>
         )}
-      </Card>
+      </Panel>
       {scan.status === 'done' && (
         <>
           <Steps steps={scan.solution.steps} />
-          <ResultCard
+          <AnswerPanel
             caption="Answer"
             figure={scan.solution.answer.replaceAll(' or ', '\nor ')}
             sentence="Check that the problem was read as it is printed."

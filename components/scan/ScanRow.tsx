@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { PRESSED, SPACE } from '@/constants/tokens';
 import { describeFailure } from '@/lib/scan/failure';
@@ -19,7 +19,7 @@ function titleOf(scan: ScanRecord): string {
 export function ScanRow({ scan }: { scan: ScanRecord }) {
   const title = titleOf(scan);
   return (
-    <Card style={styles.row}>
+    <Panel style={styles.row}>
       <Pressable
         role="button"
         onPress={() => router.push({ pathname: '/tools/scan/[id]', params: { id: scan.id } })}
@@ -41,7 +41,7 @@ export function ScanRow({ scan }: { scan: ScanRecord }) {
         </View>
       </Pressable>
       <DeleteScan scan={scan} spoken={`Delete ${title}`} />
-    </Card>
+    </Panel>
   );
 }
 

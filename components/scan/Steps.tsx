@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { Panel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { SPACE } from '@/constants/tokens';
 
 export function Steps({ steps }: { steps: string[] }) {
   return (
-    <Card>
+    <Panel>
       <Txt role="heading" kind="caption">
         Steps
       </Txt>
@@ -23,7 +23,7 @@ export function Steps({ steps }: { steps: string[] }) {
           </View>
         ))}
       </View>
-    </Card>
+    </Panel>
   );
 }
 

@@ -1,6 +1,6 @@
 import { readDuration } from '@/lib/tools/read-duration';
 
-import { Field, type FieldProps } from '../Field';
+import { TextField, type FieldProps } from '../TextField';
 import { useNumber } from '../tools/use-number';
 
 /** Its value is in hours. */
@@ -9,7 +9,7 @@ export const useDuration = () => useNumber({ reader: readDuration });
 /** A number pad has no colon, so this takes the keyboard that has. */
 export function DurationField(field: FieldProps) {
   return (
-    <Field
+    <TextField
       keyboardType="numbers-and-punctuation"
       autoCorrect={false}
       autoCapitalize="none"

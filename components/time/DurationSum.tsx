@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { Decimal } from '@/lib/decimal';
 import { toDuration } from '@/lib/tools/time';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { Pills } from '../Pills';
-import { ResultCard, ResultLine } from '../ResultCard';
+import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { equation, useFigures } from '../tools/use-figures';
 import { DurationField, useDuration } from './DurationField';
@@ -24,19 +24,19 @@ export function DurationSum() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <DurationField label="First duration" {...first.field} />
         <Pills label="Operation" options={OPERATIONS} value={operation} onChange={setOperation} />
         <DurationField label="Second duration" {...second.field} />
-      </Card>
+      </Panel>
       {first.value && second.value && total ? (
-        <ResultCard
+        <AnswerPanel
           caption="Total"
           figure={write(total)}
           sentence={equation(`${write(first.value)} ${operation} ${write(second.value)}`, write(total))}
         >
-          <ResultLine label="In decimal hours" figure={figures.result(total)} />
-        </ResultCard>
+          <AnswerLine label="In decimal hours" figure={figures.result(total)} />
+        </AnswerPanel>
       ) : (
         <NoResult caption="Total" fields={[first, second]} prompt="Enter two durations." />
       )}

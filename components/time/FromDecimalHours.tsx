@@ -1,8 +1,8 @@
 import { toHoursMinutes } from '@/lib/tools/time';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { NumberField } from '../NumberField';
-import { ResultCard } from '../ResultCard';
+import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { equation, useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
@@ -14,11 +14,11 @@ export function FromDecimalHours() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <NumberField label="Decimal hours" unit="h" signed {...hours.field} />
-      </Card>
+      </Panel>
       {hours.value && result ? (
-        <ResultCard
+        <AnswerPanel
           caption="Hours and minutes"
           figure={result}
           sentence={equation(`${figures.typed(hours.value)} h`, result)}

@@ -9,7 +9,7 @@ import { FromDecimalHours } from './FromDecimalHours';
 import { TimeDifference } from './TimeDifference';
 import { ToDecimalHours } from './ToDecimalHours';
 
-const MODES = [
+const MODE_PILLS = [
   { value: 'sum', label: 'Add or subtract', Form: DurationSum },
   { value: 'difference', label: 'Difference', Form: TimeDifference },
   { value: 'from-decimal', label: 'Hours to hh:mm', Form: FromDecimalHours },
@@ -17,12 +17,12 @@ const MODES = [
 ] as const;
 
 export function TimeConverter() {
-  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('sum');
+  const [mode, setMode] = useState<(typeof MODE_PILLS)[number]['value']>('sum');
   return (
     <>
-      <Pills label="Mode" options={MODES} value={mode} onChange={setMode} />
+      <Pills label="Mode" options={MODE_PILLS} value={mode} onChange={setMode} />
       {/* Every form stays mounted, so a look at another mode loses nothing typed. */}
-      {MODES.map(({ value, Form }) => (
+      {MODE_PILLS.map(({ value, Form }) => (
         <View key={value} style={value === mode ? styles.shown : styles.hidden}>
           <Form />
         </View>

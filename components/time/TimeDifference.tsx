@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { spanBetween, toDuration } from '@/lib/tools/time';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { DateTimeField } from '../DateTimeField';
-import { ResultCard, ResultLine } from '../ResultCard';
+import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { FieldRow } from '../tools/FieldRow';
 import { useFigures } from '../tools/use-figures';
 
@@ -16,19 +16,19 @@ export function TimeDifference() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <FieldRow>
           <DateTimeField mode="time" label="Start time" value={start} onChange={setStart} />
           <DateTimeField mode="time" label="End time" value={end} onChange={setEnd} />
         </FieldRow>
-      </Card>
-      <ResultCard
+      </Panel>
+      <AnswerPanel
         caption="Difference"
         figure={figures.duration(toDuration(hours))}
         sentence={`Hours and minutes, ending on the ${crossesMidnight ? 'next' : 'same'} day.`}
       >
-        <ResultLine label="In decimal hours" figure={figures.result(hours)} />
-      </ResultCard>
+        <AnswerLine label="In decimal hours" figure={figures.result(hours)} />
+      </AnswerPanel>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { toDuration } from '@/lib/tools/time';
 
-import { Card } from '../Card';
-import { ResultCard } from '../ResultCard';
+import { Panel } from '../Panel';
+import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { equation, useFigures } from '../tools/use-figures';
 import { DurationField, useDuration } from './DurationField';
@@ -13,11 +13,11 @@ export function ToDecimalHours() {
 
   return (
     <>
-      <Card>
+      <Panel>
         <DurationField label="Duration" {...duration.field} />
-      </Card>
+      </Panel>
       {hours ? (
-        <ResultCard
+        <AnswerPanel
           caption="Decimal hours"
           figure={figures.result(hours)}
           sentence={equation(figures.duration(toDuration(hours)), `${figures.result(hours)} h`)}

@@ -1,5 +1,5 @@
 import type { FieldReading } from '../NumberField';
-import { ResultCard } from '../ResultCard';
+import { AnswerPanel } from '../AnswerPanel';
 
 interface Props {
   caption: string;
@@ -11,5 +11,5 @@ interface Props {
 /** Holds the result's place, and says what it waits for. */
 export function NoResult({ caption, fields, prompt }: Props) {
   const hasError = fields.some((field) => field.error);
-  return <ResultCard caption={caption} sentence={hasError ? 'Correct the marked field to see a result.' : prompt} />;
+  return <AnswerPanel caption={caption} sentence={hasError ? 'Correct the marked field to see a result.' : prompt} />;
 }

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { router, type Href } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { paintCard } from '@/components/Card';
+import { paintPanel } from '@/components/Panel';
 import { IconTile } from '@/components/IconTile';
 import { Txt } from '@/components/Txt';
 import { useLook } from '@/components/use-look';
@@ -12,7 +12,7 @@ import { usePremium } from '@/store/premium';
 
 /** A locked tile leads to its route like any other, and the route shows the Paywall. */
 export function ToolTile({ tool }: { tool: Tool }) {
-  const [{ card }, palette] = useLook(paintCard);
+  const [{ card }, palette] = useLook(paintPanel);
   const isLocked = !usePremium() && tool.premium;
   return (
     <Pressable

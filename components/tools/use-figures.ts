@@ -1,7 +1,7 @@
 import type { Shown } from '@/lib/calculator';
 import { writeShown } from '@/lib/calculator/pieces';
 import { localize, toDisplayDigits, toSignificantDigits, type Decimal, type Digits } from '@/lib/decimal';
-import { formatMoney } from '@/lib/money';
+import { writeMoney } from '@/lib/money';
 import { deviceCurrency } from '@/services/locale';
 import { useNumberStyle, useSettings } from '@/store/settings';
 
@@ -19,7 +19,7 @@ export function useFigures() {
     /** A field's value, in full. */
     typed: (value: Decimal) => localize(value.toString(), style),
     rate: (value: Decimal) => marked(toSignificantDigits(value, RATE_DIGITS)),
-    money: (amount: Decimal, currency = deviceCurrency) => formatMoney(amount, currency, style),
+    money: (amount: Decimal, currency = deviceCurrency) => writeMoney(amount, currency, style),
     duration: (shown: Shown) => writeShown(shown, style),
   };
 }

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { UNIT_CATEGORIES, type UnitCategory } from '@/constants/units';
 import { convertUnit, otherSpellings, readingRule, type Unit } from '@/lib/tools/units';
 
-import { Card } from '../Card';
+import { Panel } from '../Panel';
 import { NumberField } from '../NumberField';
 import { Pills } from '../Pills';
-import { ResultCard } from '../ResultCard';
+import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { PickerPair } from '../tools/PickerPair';
 import { equation, useFigures } from '../tools/use-figures';
@@ -40,7 +40,7 @@ export function UnitConverter() {
           if (next && next !== category) setChoice(opening(next));
         }}
       />
-      <Card>
+      <Panel>
         <NumberField label="Value" unit={from.symbol} signed={!!from.offset} {...reading.field} />
         <PickerPair
           options={category.units.map(choiceOf)}
@@ -48,9 +48,9 @@ export function UnitConverter() {
           to={to.symbol}
           onChange={(first, second) => setChoice({ category, from: unitOf(first), to: unitOf(second) })}
         />
-      </Card>
+      </Panel>
       {reading.value && result ? (
-        <ResultCard
+        <AnswerPanel
           caption="Result"
           figure={result}
           sentence={equation(`${figures.typed(reading.value)} ${from.symbol}`, `${result} ${to.symbol}`)}

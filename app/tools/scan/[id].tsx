@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { Frame } from '@/components/Frame';
 import { goBack } from '@/components/Header';
 import { PremiumGate } from '@/components/PremiumGate';
@@ -20,9 +20,9 @@ export default function SolutionRoute() {
         <StorageNotice />
         {scan && <ScanDetail scan={scan} />}
         {scans && !scan && (
-          <EmptyState icon="scan-outline" title="This scan is gone" hint="It was deleted from this device.">
+          <BlankSlate icon="scan-outline" title="This scan is gone" hint="It was deleted from this device.">
             <Button label="Scan a problem" onPress={backToScanner} />
-          </EmptyState>
+          </BlankSlate>
         )}
       </Frame>
     </PremiumGate>

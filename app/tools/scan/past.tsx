@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BlankSlate } from '@/components/BlankSlate';
 import { Frame } from '@/components/Frame';
 import { PremiumGate } from '@/components/PremiumGate';
 import { backToScanner } from '@/components/scan/ScanDetail';
@@ -16,9 +16,9 @@ export default function PastScansRoute() {
       <Frame title="Past scans" scrolls={false}>
         <StorageNotice />
         {scans?.length === 0 ? (
-          <EmptyState icon="scan-outline" title="No scans yet" hint="Each problem that you send is kept here.">
+          <BlankSlate icon="scan-outline" title="No scans yet" hint="Each problem that you send is kept here.">
             <Button label="Scan a problem" onPress={backToScanner} />
-          </EmptyState>
+          </BlankSlate>
         ) : (
           <FlatList data={scans} renderItem={({ item }) => <ScanRow scan={item} />} />
         )}

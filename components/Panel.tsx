@@ -4,13 +4,13 @@ import { CORNER, SPACE, type Palette } from '@/constants/tokens';
 
 import { useLook } from './use-look';
 
-export function Card({ style, ...rest }: ViewProps) {
-  const [styles] = useLook(paintCard);
+export function Panel({ style, ...rest }: ViewProps) {
+  const [styles] = useLook(paintPanel);
   return <View {...rest} style={[styles.card, style]} />;
 }
 
 /** Also for a card that is pressed as a whole. */
-export const paintCard = (palette: Palette) =>
+export const paintPanel = (palette: Palette) =>
   StyleSheet.create({
     card: {
       gap: SPACE.m,

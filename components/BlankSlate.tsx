@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, children }: Props) {
+export function BlankSlate({ icon, title, hint, children }: Props) {
   const [styles, palette] = useLook(paint);
   return (
     <View style={styles.empty}>

@@ -12,7 +12,7 @@ export interface FieldProps extends FieldBoxProps, Omit<TextInputProps, 'style' 
   children?: ReactNode;
 }
 
-export function Field({ label, error, hint, style, unit, children, ...input }: FieldProps) {
+export function TextField({ label, error, hint, style, unit, children, ...input }: FieldProps) {
   const [styles, palette] = useLook(paintField);
   const [isFocused, setFocused] = useState(false);
   return (

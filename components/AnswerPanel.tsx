@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { PRESSED, SPACE, type Palette } from '@/constants/tokens';
 
-import { Card } from './Card';
+import { Panel } from './Panel';
 import { Figure } from './Figure';
 import { Txt } from './Txt';
 import { useCopy } from './use-copy';
@@ -18,16 +18,16 @@ interface Props {
   sentence?: string;
   /** For a figure that changes by itself, which a screen reader should not keep announcing. */
   ticks?: boolean;
-  /** Further figures, as `ResultLine`s. */
+  /** Further figures, as `AnswerLine`s. */
   children?: ReactNode;
 }
 
 /** One large figure, copied by a tap. */
-export function ResultCard({ caption, figure, sentence, ticks, children }: Props) {
+export function AnswerPanel({ caption, figure, sentence, ticks, children }: Props) {
   const [styles, palette] = useLook(paint);
   const [copy, outcome] = useCopy();
   return (
-    <Card style={styles.card}>
+    <Panel style={styles.card}>
       {figure === undefined ? (
         <Txt kind="caption">{caption}</Txt>
       ) : (
@@ -51,12 +51,12 @@ export function ResultCard({ caption, figure, sentence, ticks, children }: Props
       )}
       {!!sentence && <Txt tone="textSoft">{sentence}</Txt>}
       {children}
-    </Card>
+    </Panel>
   );
 }
 
 /** A named figure on one line. */
-export function ResultLine({ label, figure }: { label: string; figure: string }) {
+export function AnswerLine({ label, figure }: { label: string; figure: string }) {
   const [styles] = useLook(paint);
   return (
     <View accessible style={styles.line}>
