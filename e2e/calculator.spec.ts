@@ -53,6 +53,9 @@ for (const [width, height] of [
     expect(boxes).toHaveLength(31);
     expect(Math.max(...boxes.map((box) => box.bottom))).toBeLessThanOrEqual(tabBar.y);
     await page.keyboard.type('-98765432109876543210/7-12.5%+123456789*0=');
+    await expect(page.getByTestId('note')).toHaveText(
+      width < 400 ? '12.5% of the total' : /^12.5% of ≈−14,109.* ≈ −1,763/,
+    );
     expect(await keyBoxes(page)).toEqual(boxes);
     await page.keyboard.type('a word that cannot be read=');
     await expect(page.getByTestId('result')).toHaveText('Error');

@@ -15,13 +15,22 @@ import { numberStyleOf, useSettings } from '@/store/settings';
 import { ResultDetails } from './ResultDetails';
 
 const NOTE_HEIGHT = 18;
+const NOTE_CHARACTER_WIDTH = 7;
 
-function shareNote(pieces: readonly Piece[], settings: CalcSettings, style: NumberStyle): string | undefined {
+/** Figures that would not fit in `room` characters are left out, not cut. */
+function shareNote(
+  pieces: readonly Piece[],
+  settings: CalcSettings,
+  style: NumberStyle,
+  room: number,
+): string | undefined {
   const tree = pieces.includes('%') ? treeSoFar(pieces) : undefined;
   const share = tree && explainShare(tree, settings);
   if (!share) return undefined;
   const amount = writeShown(share.amount, style).replace(/^≈?/, (mark) => (mark ? '≈ ' : '= '));
-  return `${writeShown(share.percent, style)}% of ${writeShown(share.total, style)} ${amount}`;
+  const percent = `${writeShown(share.percent, style)}%`;
+  const notes = [`${percent} of ${writeShown(share.total, style)} ${amount}`, `${percent} of the total ${amount}`];
+  return notes.find((note) => note.length <= room) ?? `${percent} of the total`;
 }
 
 /** The result or its preview, with one small line beneath. A tap opens all its digits. */
@@ -38,8 +47,9 @@ export function Result() {
   const isBlank = pieces.length === 0 && !typing?.fault;
   const figure = error ? 'Error' : shown ? writeShown(shown, style) : isBlank ? '0' : '';
   const alert = error ? describeError(error) : problem;
-  const note = alert ?? (shown && shareNote(pieces, settings, style));
-  const noteHeight = note ? NOTE_HEIGHT * (note.length * 7 > room.width ? 2 : 1) : 0;
+  const noteRoom = room.width / NOTE_CHARACTER_WIDTH;
+  const note = alert ?? (shown && shareNote(pieces, settings, style, noteRoom));
+  const noteHeight = note ? NOTE_HEIGHT * (note.length > noteRoom ? 2 : 1) : 0;
   const fontSize = Math.min(result ? 78 : 48, (room.height - noteHeight) / 1.15, fittingSize(figure, room.width));
 
   const isFinal = result !== undefined || error !== undefined;
