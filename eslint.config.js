@@ -5,6 +5,12 @@ const { defineConfig } = require('eslint/config');
 const LAYERS = ['app', 'components', 'store', 'services', 'db', 'constants', 'lib'];
 const NATIVE = ['react', 'react-native', 'react-native-*', 'expo', 'expo-*', '@expo/*'];
 
+const WIPED_THROUGH = {
+  zustand: 'store/create-store.ts',
+  'expo-sqlite': 'db/database.ts',
+  'expo-file-system': 'services/files.ts',
+};
+
 const layering = LAYERS.slice(1).map((layer, index) => ({
   files: [`${layer}/**`],
   rules: {
@@ -20,14 +26,14 @@ module.exports = defineConfig([
   expo,
   ...layering,
   {
-    ignores: ['store/create-store.ts'],
+    ignores: [...Object.values(WIPED_THROUGH)],
     rules: {
       'no-restricted-syntax': [
         'error',
-        {
-          selector: "ImportDeclaration[source.value='zustand']",
-          message: 'Use createStore, so that "Delete all data" resets the store.',
-        },
+        ...Object.entries(WIPED_THROUGH).map(([name, file]) => ({
+          selector: `ImportDeclaration[importKind!='type'][source.value='${name}']`,
+          message: `Go through ${file}, so that "Delete all data" reaches what is stored.`,
+        })),
       ],
     },
   },
