@@ -22,4 +22,4 @@ export function updateRecord<T>(name: string, change: (stored: T | undefined) =>
   });
 }
 
-export const writeRecord = <T>(name: string, value: T) => updateRecord(name, () => value);
+export const writeRecord = (name: string, value: unknown) => withDatabase((db) => putRecord(db, name, value));

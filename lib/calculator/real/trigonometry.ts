@@ -1,5 +1,5 @@
 import { Decimal } from '@/lib/decimal/decimal';
-import { bitLength, INT_1, shift, toDouble } from '@/lib/decimal/integer';
+import { bitLength, INT_1, integer, remainder, toDouble } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import { ballAtan, ballCos, ballSin } from './ball-functions';
@@ -36,7 +36,7 @@ function reduce(angle: Real, pass: Pass): { quadrant: number; rest: Real } {
   const whole = nearestInteger(turns, pass);
   const rest = subtract(turns, new Decimal(whole, INT_1), pass, bits);
   return {
-    quadrant: toDouble(whole.subtract(shift(shift(whole, -2), 2))),
+    quadrant: (toDouble(remainder(whole, integer(4))) + 4) % 4,
     rest: rest instanceof Ball ? rest.trim(pass.bits) : rest,
   };
 }
