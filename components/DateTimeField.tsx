@@ -2,18 +2,18 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
-import { Platform, Pressable, Text } from 'react-native';
+import { Platform } from 'react-native';
 
-import { PRESSED } from '@/constants/tokens';
 import { deviceLanguage } from '@/services/locale';
 
 import type { DateTimeFieldProps } from './date-time-field';
-import { FieldBox, paintField } from './FieldBox';
-import { useLook } from './use-look';
+import { FieldBox } from './FieldBox';
+import { FieldOpener } from './FieldOpener';
+import { usePalette } from './use-look';
 
 /** The platform's own picker. */
 export function DateTimeField({ mode, value, onChange, disabled, ...box }: DateTimeFieldProps) {
-  const [styles, palette] = useLook(paintField);
+  const palette = usePalette();
   // No zone changed its clocks on this day, so every time exists on it.
   const date = parseISO(mode === 'date' ? `${value}T12:00` : `2001-01-10T${value}`);
   const onValueChange = (_: unknown, picked: Date) =>
@@ -40,15 +40,12 @@ export function DateTimeField({ mode, value, onChange, disabled, ...box }: DateT
       : lightFormat(date, is24Hour ? 'HH:mm' : 'h:mm a');
   return (
     <FieldBox {...box}>
-      <Pressable
-        role="button"
-        aria-label={`${box.label}: ${shown}`}
+      <FieldOpener
+        label={box.label}
+        shown={shown}
         disabled={disabled}
         onPress={() => DateTimePickerAndroid.open({ mode, value: date, is24Hour, onValueChange })}
-        style={({ pressed }) => [styles.opener, pressed && PRESSED]}
-      >
-        <Text style={styles.chosen}>{shown}</Text>
-      </Pressable>
+      />
     </FieldBox>
   );
 }

@@ -1,12 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useState } from 'react';
-import { Keyboard, Pressable, Text } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { PRESSED } from '@/constants/tokens';
-
-import { FieldBox, paintField, type FieldBoxProps } from './FieldBox';
+import { FieldBox, type FieldBoxProps } from './FieldBox';
+import { FieldOpener } from './FieldOpener';
 import { PickerSheet, type Choice } from './PickerSheet';
-import { useLook } from './use-look';
+import { usePalette } from './use-look';
 
 interface Props<Value> extends FieldBoxProps {
   options: readonly Choice<Value>[];
@@ -17,7 +16,7 @@ interface Props<Value> extends FieldBoxProps {
 
 /** One choice of many, made in a searchable sheet. */
 export function PickerField<Value extends string>({ options, value, onChange, disabled, ...box }: Props<Value>) {
-  const [styles, palette] = useLook(paintField);
+  const palette = usePalette();
   const [isOpen, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? value;
   const open = () => {
@@ -26,16 +25,9 @@ export function PickerField<Value extends string>({ options, value, onChange, di
   };
   return (
     <FieldBox {...box}>
-      <Pressable
-        role="button"
-        aria-label={`${box.label}: ${shown}`}
-        disabled={disabled}
-        onPress={open}
-        style={({ pressed }) => [styles.opener, pressed && PRESSED]}
-      >
-        <Text style={styles.chosen}>{shown}</Text>
+      <FieldOpener label={box.label} shown={shown} disabled={disabled} onPress={open}>
         <Ionicons aria-hidden name="chevron-down" size={18} color={palette.textSoft} />
-      </Pressable>
+      </FieldOpener>
       {isOpen && <PickerSheet title={box.label} {...{ options, value, onChange }} onClose={() => setOpen(false)} />}
     </FieldBox>
   );

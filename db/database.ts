@@ -1,5 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { oneAtATime } from '@/lib/queue';
+
 import { MIGRATIONS } from './migrations';
 
 async function open(): Promise<SQLiteDatabase> {
@@ -13,13 +15,11 @@ async function open(): Promise<SQLiteDatabase> {
 }
 
 let database: SQLiteDatabase | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Runs jobs one at a time, because overlapping transactions both fail. A failed open is tried again. */
 export function withDatabase<T>(job: (db: SQLiteDatabase) => Promise<T>): Promise<T> {
-  const done = queue.then(async () => job((database ??= await open())));
-  queue = done.catch(() => undefined);
-  return done;
+  return inTurn(async () => job((database ??= await open())));
 }
 
 /** All of `job` is stored, or none of it. */

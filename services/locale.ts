@@ -16,3 +16,6 @@ export const deviceLanguage = locale.languageTag;
 
 /** A browser names no currency. */
 export const deviceCurrency = locale.currencyCode ?? 'USD';
+
+export const writeDateTime = (iso: string) =>
+  new Date(iso).toLocaleString(deviceLanguage, { dateStyle: 'medium', timeStyle: 'short' });

@@ -1,20 +1,16 @@
 /** Keeps the widgets and the watch in step with the app. */
 import { AppState } from 'react-native';
 
+import { oneAtATime } from '@/lib/queue';
+
 import { preferences, useInbox } from './inbox';
 import { onPayChange } from './pay';
 import { hasPremium, useEntitlement } from './premium';
 import { useSettings } from './settings';
 import { onWipe } from './wipe';
 
-let queue: Promise<unknown> = Promise.resolve();
-
 /** Runs jobs one at a time, so that an older state is never drawn over a newer one. */
-export function inTurn<T>(job: () => Promise<T>): Promise<T> {
-  const done = queue.then(job);
-  queue = done.catch(() => undefined);
-  return done;
-}
+export const inTurn = oneAtATime();
 
 /** The stores also fire when nothing has changed, and a phone rations the redraws of a widget. */
 const summary = () => JSON.stringify([preferences(), hasPremium(), useInbox.getState().refusals.length > 0]);

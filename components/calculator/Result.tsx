@@ -8,6 +8,7 @@ import { explainShare } from '@/lib/calculator/details';
 import { pressKey, preview, treeSoFar } from '@/lib/calculator/editor';
 import { writeShown, type Piece, type ResultPiece } from '@/lib/calculator/pieces';
 import type { NumberStyle } from '@/lib/decimal';
+import { equation } from '@/lib/equation';
 import { useCalculator } from '@/store/calculator';
 import { useHistory } from '@/store/history';
 import { numberStyleOf, useSettings } from '@/store/settings';
@@ -27,9 +28,11 @@ function shareNote(
   const tree = pieces.includes('%') ? treeSoFar(pieces) : undefined;
   const share = tree && explainShare(tree, settings);
   if (!share) return undefined;
-  const amount = writeShown(share.amount, style).replace(/^≈?/, (mark) => (mark ? '≈ ' : '= '));
+  const amount = writeShown(share.amount, style);
   const percent = `${writeShown(share.percent, style)}%`;
-  const notes = [`${percent} of ${writeShown(share.total, style)} ${amount}`, `${percent} of the total ${amount}`];
+  const notes = [writeShown(share.total, style), 'the total'].map((total) =>
+    equation(`${percent} of ${total}`, amount),
+  );
   return notes.find((note) => note.length <= room) ?? `${percent} of the total`;
 }
 

@@ -1,6 +1,7 @@
 import { currencyChoice } from '@/constants/currencies';
 import { describeRates } from '@/lib/currency/freshness';
 import { crossRate, currenciesOf, exchange, type RateSet } from '@/lib/currency/rate-set';
+import { equation } from '@/lib/equation';
 import { notNegative } from '@/lib/tools/rules';
 import { useRates } from '@/store/rates';
 import { changeSettings, useSettings } from '@/store/settings';
@@ -10,7 +11,7 @@ import { NumberField } from '../NumberField';
 import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { PickerPair } from '../tools/PickerPair';
-import { equation, useFigures } from '../tools/use-figures';
+import { useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
 import { Txt } from '../Txt';
 

@@ -6,7 +6,7 @@ import { Txt } from '@/components/Txt';
 import { PRESSED, SPACE } from '@/constants/tokens';
 import { describeFailure } from '@/lib/scan/failure';
 import type { ScanRecord } from '@/lib/scan/record';
-import { deviceLanguage } from '@/services/locale';
+import { writeDateTime } from '@/services/locale';
 
 import { DeleteScan } from './DeleteScan';
 import { StoredPicture } from './StoredPicture';
@@ -35,9 +35,7 @@ export function ScanRow({ scan }: { scan: ScanRecord }) {
               {scan.solution.answer}
             </Txt>
           )}
-          <Txt kind="hint">
-            {new Date(scan.createdAt).toLocaleString(deviceLanguage, { dateStyle: 'medium', timeStyle: 'short' })}
-          </Txt>
+          <Txt kind="hint">{writeDateTime(scan.createdAt)}</Txt>
         </View>
       </Pressable>
       <DeleteScan scan={scan} spoken={`Delete ${title}`} />

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import type { Decimal } from '@/lib/decimal';
+import { equation } from '@/lib/equation';
 import { toDuration } from '@/lib/tools/time';
 
 import { Panel } from '../Panel';
 import { Pills } from '../Pills';
 import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
-import { equation, useFigures } from '../tools/use-figures';
+import { useFigures } from '../tools/use-figures';
 import { DurationField, useDuration } from './DurationField';
 
 const OPERATIONS = [

@@ -1,10 +1,11 @@
+import { equation } from '@/lib/equation';
 import { toHoursMinutes } from '@/lib/tools/time';
 
 import { Panel } from '../Panel';
 import { NumberField } from '../NumberField';
 import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
-import { equation, useFigures } from '../tools/use-figures';
+import { useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
 
 export function FromDecimalHours() {

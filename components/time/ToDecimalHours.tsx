@@ -1,9 +1,10 @@
+import { equation } from '@/lib/equation';
 import { toDuration } from '@/lib/tools/time';
 
 import { Panel } from '../Panel';
 import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
-import { equation, useFigures } from '../tools/use-figures';
+import { useFigures } from '../tools/use-figures';
 import { DurationField, useDuration } from './DurationField';
 
 export function ToDecimalHours() {

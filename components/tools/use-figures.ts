@@ -23,9 +23,3 @@ export function useFigures() {
     duration: (shown: Shown) => writeShown(shown, style),
   };
 }
-
-export type Figures = ReturnType<typeof useFigures>;
-
-/** `a = b`, or `a ≈ b` if b is marked as rounded. */
-export const equation = (left: string, right: string) =>
-  right.startsWith('≈') ? `${left} ≈ ${right.slice(1)}` : `${left} = ${right}`;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { UNIT_CATEGORIES, type UnitCategory } from '@/constants/units';
+import { equation } from '@/lib/equation';
 import { convertUnit, otherSpellings, readingRule, type Unit } from '@/lib/tools/units';
 
 import { Panel } from '../Panel';
@@ -9,7 +10,7 @@ import { Pills } from '../Pills';
 import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { PickerPair } from '../tools/PickerPair';
-import { equation, useFigures } from '../tools/use-figures';
+import { useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
 
 const CATEGORY_OPTIONS = UNIT_CATEGORIES.map(({ name }, value) => ({ value, label: name }));
