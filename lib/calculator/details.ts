@@ -1,54 +1,45 @@
 /** What can be said about a result beyond its figure. */
-import { Decimal } from '@/lib/decimal/decimal';
+import { localizeAll, type NumberStyle } from '@/lib/decimal/number-style';
 
-import { calculate, calculateDigits, type CalcSettings, type Shown } from './calculate';
-import type { Outcome } from './errors';
-import { fromKept, type KeptValue } from './kept-value';
-import type { ResultPiece } from './pieces';
-import type { ShareTree, Tree } from './tree';
+import { calculate, calculateDigits } from './calculate';
+import type { ValueOrError } from './errors';
+import { exactForm } from './exact';
+import type { KeptValue } from './kept-value';
+import type { KeptResult } from './keep';
+import type { Shown } from './shown';
+import type { Tree } from './tree';
 
 export const DETAIL_DIGITS = 50;
-/** Above and below the line together. */
-const SHORT_FRACTION_DIGITS = 24;
+/** A form with more digits is no easier to take in than the figure itself. */
+const GLANCE_DIGITS = 10;
+/** A kept fraction of more characters has no short form, and reducing it again would be slow. */
+const LONGEST_NAMED = 100;
 
-// No angle unit can change a kept value.
-const treeOf = (value: KeptValue): Tree => ({ kind: 'result', at: 0, value });
+/** No angle unit can change the value of this tree. */
+export const treeOf = (value: KeptValue): Tree => ({ kind: 'result', at: 0, value });
 
 /** An earlier result, rounded as the decimals setting now asks. */
-export function withDecimals(result: ResultPiece, decimals: number): ResultPiece {
-  const shown = calculate(treeOf(result.value), { angle: 'deg', decimals });
-  return shown.ok ? { ...result, ...shown.value } : result;
+export function withDecimals(result: KeptResult, decimals: number): KeptResult {
+  const shown = calculate(treeOf(result.value), { angle: 'deg', decimals }, 'quick');
+  // Only a fraction is exactly its digits, whatever an entry of an older format says.
+  return { ...result, ...(shown.ok ? shown.value : { rounded: result.rounded || !('exact' in result.value) }) };
 }
 
-export const longDigits = (value: KeptValue): Outcome<Shown> => calculateDigits(treeOf(value), 'deg', DETAIL_DIGITS);
+export const longDigits = (value: KeptValue): ValueOrError<Shown> =>
+  calculateDigits(treeOf(value), 'deg', DETAIL_DIGITS);
 
-/** In lowest terms, as `-100/3`. A whole number has none. */
-export function shortFraction(value: KeptValue): string | undefined {
-  const real = fromKept(value);
-  if (!(real instanceof Decimal) || real.isWhole()) return undefined;
-  const { num, den } = real.reduced();
-  const text = `${num.toString()}/${den.toString()}`;
-  return text.replace(/\D/g, '').length <= SHORT_FRACTION_DIGITS ? text : undefined;
+/** The exact form of a result, as `-100/3` or `2√(2)`. A whole number has none. */
+export function formOfResult(value: KeptValue): string | undefined {
+  if ('exact' in value && value.exact.length > LONGEST_NAMED) return undefined;
+  const form = exactForm(treeOf(value), 'deg', 'quick');
+  return form && !/^-?\d+$/.test(form) ? form : undefined;
 }
 
-function lastShare(tree: Tree): ShareTree | undefined {
-  if (tree.kind === 'share') return tree;
-  if (tree.kind === 'binary') return lastShare(tree.right) ?? lastShare(tree.left);
-  return 'operand' in tree ? lastShare(tree.operand) : undefined;
-}
+/** A form as it is written on paper: `−100/3`, `2√2`. */
+export const writeExact = (form: string, style: NumberStyle) =>
+  localizeAll(form.replace(/√\((\d+)\)/g, '√$1').replace(/-/g, '−'), style);
 
-/** The last percentage that was taken of a running total: `percent`% of `total` is `amount`. */
-export function explainShare(
-  tree: Tree,
-  settings: CalcSettings,
-): { percent: Shown; total: Shown; amount: Shown } | undefined {
-  const share = lastShare(tree);
-  if (!share) return undefined;
-  const { at, left, right } = share;
-  const times = (factor: Tree): Tree => ({ kind: 'binary', at, operator: '×', left: right, right: factor });
-  const percent = calculate(times({ kind: 'number', at, text: '100' }), settings);
-  const total = calculate(left, settings);
-  const amount = calculate(times(left), settings);
-  if (!percent.ok || !total.ok || !amount.ok) return undefined;
-  return { percent: percent.value, total: total.value, amount: amount.value };
+/** The form that goes beside a figure, where it says more than the figure does. */
+export function formBeside(shown: Shown, form: string | undefined, style: NumberStyle): string | undefined {
+  return shown.rounded && form && form.replace(/\D/g, '').length <= GLANCE_DIGITS ? writeExact(form, style) : undefined;
 }

@@ -11,12 +11,22 @@ export class CalcError {
     /** Index into the text, or into the editor's pieces, of the token at fault. */
     readonly position: number,
     readonly detail = '',
+    /** Just past what is at fault. */
+    readonly end = position + 1,
   ) {}
 }
 
-export type Outcome<T> = { ok: true; value: T } | { ok: false; error: CalcError };
+/** `sentence` speaks to the person, and makes sense without the mark on the place. */
+export const unreadable = (sentence: string, at: number, end?: number) =>
+  new CalcError('unreadable', at, sentence, end);
 
-export function attempt<T>(work: () => T): Outcome<T> {
+export const sideBySide = (at: number) => unreadable('Two numbers stand side by side. Put a sign between them.', at);
+
+export const quote = (text: string) => (text.length > 24 ? `“${text.slice(0, 23)}…”` : `“${text}”`);
+
+export type ValueOrError<T> = { ok: true; value: T } | { ok: false; error: CalcError };
+
+export function attempt<T>(work: () => T): ValueOrError<T> {
   try {
     return { ok: true, value: work() };
   } catch (error) {
@@ -25,18 +35,20 @@ export function attempt<T>(work: () => T): Outcome<T> {
   }
 }
 
-const TITLES: Record<Cause, string> = {
+const TITLES: Record<Exclude<Cause, 'unreadable'>, string> = {
   'division-by-zero': 'Division by zero',
   'not-defined': 'Not defined',
   'too-large': 'Too large',
   'too-small': 'Too small',
-  unreadable: 'Cannot be read',
   'too-long': 'Too long',
   'too-complex': 'Too complex',
 };
 
 /** The small line under "Error". */
-export function describeError({ cause, position, detail }: CalcError): string {
-  const title = cause === 'unreadable' ? `${TITLES[cause]} at position ${position + 1}` : TITLES[cause];
-  return detail ? `${title}: ${detail}` : title;
+export function describeError({ cause, detail }: CalcError): string {
+  if (cause === 'unreadable') return detail;
+  return detail ? `${TITLES[cause]}: ${detail}` : TITLES[cause];
 }
+
+/** Whether one part of the sum is to blame, and not its size. */
+export const hasPlace = ({ cause }: CalcError) => cause !== 'too-long' && cause !== 'too-complex';

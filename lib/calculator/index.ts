@@ -1,9 +1,12 @@
-export { calculate, calculateDigits, calculateText, parseText, type CalcSettings, type Shown } from './calculate';
-export { CalcError, describeError, type Cause, type Outcome } from './errors';
-export { keep } from './keep';
+export { calculate, calculateDigits, calculateText, parseText, type CalcSettings } from './calculate';
+export { CalcError, describeError, hasPlace, type Cause, type ValueOrError } from './errors';
+export { compareValues, exactForm, exactValue, type Equality } from './exact';
+export { keep, type KeptResult } from './keep';
 export type { KeptValue } from './kept-value';
 export { printTree } from './printer';
 export { readNumber, type NumberReading } from './read-number';
-export type { ReadOptions } from './reader';
 export type { AngleUnit } from './real/pass';
+export type { Effort } from './refine';
+export type { Shown } from './shown';
+export type { ReadOptions } from './text/reader';
 export type { Tree } from './tree';

@@ -1,14 +1,17 @@
 import {
-  areShort,
+  areEqual,
   commonFactor,
+  crossSum,
+  digitsOf,
   INT_0,
   INT_1,
   integer,
   isOne,
   powerOfTen,
+  product,
   quotient,
   remainder,
-  shift,
+  roundedQuotient,
   signOf,
   toDouble,
   type Integer,
@@ -20,7 +23,8 @@ export const REDUCING_STEPS = 400;
 /** Euclid steps spent looking for a common denominator. */
 export const ALIGNING_STEPS = 24;
 
-const LITERAL = /^-?(\d+\.?\d*|\.\d+)(E[+-]?\d+)?$/;
+const SHORT = 2 ** 256;
+const LITERAL = /^-?(\d+(\.\d*)?|\.\d+)(E[+-]?\d+)?$/;
 const FRACTION = /^(-?\d+)\/([1-9]\d*)$/;
 
 /** Splits a plain literal such as `-12.5E3` into its digits and their power of ten. */
@@ -30,14 +34,11 @@ export function splitLiteral(text: string): { digits: string; exponent: number }
   const exponent = mark < 0 ? 0 : Number(text.slice(mark + 1));
   const point = mantissa.indexOf('.');
   if (point < 0) return { digits: mantissa, exponent };
-  return {
-    digits: mantissa.slice(0, point) + mantissa.slice(point + 1),
-    exponent: exponent + point + 1 - mantissa.length,
-  };
+  return { digits: mantissa.replace('.', ''), exponent: exponent + point + 1 - mantissa.length };
 }
 
 /**
- * An exact number: `num / den`, with `den` > 0. Nothing rounds but `round` and `toFixed`.
+ * A fraction, `num / den` with `den` > 0, so that 1/3 is as exact as 0.1. Nothing rounds unless asked to.
  *
  * The fraction need not be in lowest terms, because reducing costs more than most sums do.
  * Compare with `equals` or `compare`, never by the parts.
@@ -47,12 +48,19 @@ export class Decimal {
   static readonly ONE = new Decimal(INT_1, INT_1);
   static readonly TWO = Decimal.from(2);
   static readonly HALF = Decimal.from('1/2');
-  static readonly THIRD = Decimal.from('1/3');
+
+  readonly sign: Sign;
+  /** A short fraction is far from every limit, and quick to work with. */
+  readonly isShort: boolean;
 
   constructor(
     readonly num: Integer,
     readonly den: Integer,
-  ) {}
+  ) {
+    const above = toDouble(num);
+    this.sign = above > 0 ? 1 : above < 0 ? -1 : 0;
+    this.isShort = above < SHORT && above > -SHORT && (den === INT_1 || toDouble(den) < SHORT);
+  }
 
   /**
    * From a whole number, or from text that the app itself wrote: `12`, `-0.5`, `1.5E-9`, `1/3`.
@@ -72,28 +80,26 @@ export class Decimal {
   /** digits × 10^exponent */
   static scaled(digits: Integer, exponent: number): Decimal {
     if (exponent > 0) return new Decimal(digits.multiply(powerOfTen(exponent)), INT_1);
-    return new Decimal(digits, powerOfTen(Math.abs(exponent)));
+    return new Decimal(digits, exponent < 0 ? powerOfTen(-exponent) : INT_1);
   }
 
   static sum(values: readonly Decimal[]): Decimal {
     return values.reduce((total, value) => total.add(value), Decimal.ZERO);
   }
 
-  get sign(): Sign {
-    return signOf(this.num);
-  }
-
   add(other: Decimal): Decimal {
-    if (this.den.equals(other.den)) return new Decimal(this.num.add(other.num), this.den);
-    const shared = areShort(this.den, other.den) ? INT_1 : commonFactor(this.den, other.den, ALIGNING_STEPS);
-    return this.addSharing(other, shared);
+    const { num, den } = this;
+    if (areEqual(den, other.den)) return new Decimal(num.add(other.num), den);
+    if (this.isShort && other.isShort)
+      return new Decimal(crossSum(num, other.den, other.num, den), product(den, other.den));
+    return this.addSharing(other, commonFactor(den, other.den, ALIGNING_STEPS));
   }
 
   /** Adds, given a factor that both denominators have. It keeps a long sum from growing. */
   addSharing(other: Decimal, shared: Integer): Decimal {
     const mine = isOne(shared) ? this.den : quotient(this.den, shared);
     const theirs = isOne(shared) ? other.den : quotient(other.den, shared);
-    return new Decimal(this.num.multiply(theirs).add(other.num.multiply(mine)), this.den.multiply(theirs));
+    return new Decimal(crossSum(this.num, theirs, other.num, mine), this.den.multiply(theirs));
   }
 
   subtract(other: Decimal): Decimal {
@@ -101,12 +107,13 @@ export class Decimal {
   }
 
   multiply(other: Decimal): Decimal {
-    return new Decimal(this.num.multiply(other.num), this.den.multiply(other.den));
+    return new Decimal(product(this.num, other.num), product(this.den, other.den));
   }
 
   /** Throws if `other` is zero. */
   divide(other: Decimal): Decimal {
-    return this.multiply(other.reciprocal());
+    if (other.sign <= 0) return this.multiply(other.reciprocal());
+    return new Decimal(product(this.num, other.den), product(this.den, other.num));
   }
 
   reciprocal(): Decimal {
@@ -144,8 +151,13 @@ export class Decimal {
   /** The nearest whole number, with halves going away from zero. */
   nearestInteger(): Integer {
     if (isOne(this.den)) return this.num;
-    const twice = shift(this.num, 1);
-    return quotient(this.sign < 0 ? twice.subtract(this.den) : twice.add(this.den), shift(this.den, 1));
+    const { units } = roundedQuotient(this.num, this.den);
+    return this.sign < 0 ? units.negate() : units;
+  }
+
+  floor(): Decimal {
+    const whole = new Decimal(quotient(this.num, this.den), INT_1);
+    return this.sign < 0 && !this.isWhole() ? whole.subtract(Decimal.ONE) : whole;
   }
 
   /** Rounds half away from zero. */
@@ -161,7 +173,11 @@ export class Decimal {
 
   /** In lowest terms, unless those would be long too (see `REDUCING_STEPS`). */
   reduced(): Decimal {
-    const factor = isOne(this.den) ? INT_1 : commonFactor(this.num, this.den, REDUCING_STEPS);
+    return this.cancel(commonFactor(this.num, this.den, REDUCING_STEPS));
+  }
+
+  /** The same number, without a factor that both parts have. */
+  cancel(factor: Integer): Decimal {
     return isOne(factor) ? this : new Decimal(quotient(this.num, factor), quotient(this.den, factor));
   }
 
@@ -179,10 +195,10 @@ export class Decimal {
   /** The exact value, which `from` reads back: `12.5` if it ends within 40 places, else `1/3`. */
   toString(): string {
     const { num, den } = this.reduced();
-    if (isOne(den)) return num.toString();
+    if (isOne(den)) return digitsOf(num);
     return signOf(powerOfTen(40).mod(den)) === 0
       ? this.toFixed(40).replace(/0+$/, '')
-      : `${num.toString()}/${den.toString()}`;
+      : `${digitsOf(num)}/${digitsOf(den)}`;
   }
 
   toJSON(): string {

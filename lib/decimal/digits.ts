@@ -1,6 +1,6 @@
 /** Rounds an exact number to the digits that are shown, as plain ASCII: `-1234.5`, `1.5E-9`. */
 import type { Decimal } from './decimal';
-import { bitLength, INT_1, powerOfTen, quotient, shift, signOf, type Integer, type Sign } from './integer';
+import { bitLength, powerOfTen, roundedQuotient, toDouble, type Sign } from './integer';
 
 export interface Digits {
   text: string;
@@ -14,13 +14,10 @@ const MIN_PLAIN_EXPONENT = -6;
 const MIN_MANTISSA_PLACES = 2;
 
 /** |value| × 10^places, rounded half up to a whole number. */
-function scaleAndRound(value: Decimal, places: number): { units: Integer; rounding: Sign } {
-  const num = places > 0 ? value.num.abs().multiply(powerOfTen(places)) : value.num.abs();
-  const den = places < 0 ? value.den.multiply(powerOfTen(-places)) : value.den;
-  const units = quotient(num, den);
-  const rest = num.subtract(units.multiply(den));
-  if (signOf(rest) === 0) return { units, rounding: 0 };
-  return shift(rest, 1).geq(den) ? { units: units.add(INT_1), rounding: 1 } : { units, rounding: -1 };
+function scaleAndRound({ num, den }: Decimal, places: number) {
+  return places >= 0
+    ? roundedQuotient(num.multiply(powerOfTen(places)), den)
+    : roundedQuotient(num, den.multiply(powerOfTen(-places)));
 }
 
 /** Puts the point `places` from the right, and drops trailing zeros. */
@@ -43,20 +40,15 @@ function significand(value: Decimal, count: number): { digits: string; exponent:
   }
 }
 
-/** The calculator's display: `decimals` places, or E notation where those would not serve. */
+/** The calculator's display: `decimals` places, or as many significant digits where those would not serve. */
 export function toDisplayDigits(value: Decimal, decimals: number): Digits {
   if (value.sign === 0) return ZERO;
   const { units, rounding } = scaleAndRound(value, decimals);
-  const isPlain =
-    signOf(units) > 0 &&
-    units.lesser(powerOfTen(MAX_PLAIN_DIGITS + decimals)) &&
-    (units.greater(powerOfTen(Math.max(0, decimals + MIN_PLAIN_EXPONENT))) ||
-      value.num.multiply(powerOfTen(-MIN_PLAIN_EXPONENT)).compareAbs(value.den) >= 0);
-  if (isPlain) return { text: withPoint(value, units.toString(), decimals), rounding };
-
-  const places = Math.max(decimals, MIN_MANTISSA_PLACES);
-  const mantissa = significand(value, places + 1);
-  return { text: `${withPoint(value, mantissa.digits, places)}E${mantissa.exponent}`, rounding: mantissa.rounding };
+  // Writing out a huge number would take longer than all the rest.
+  const digits = toDouble(units) < Infinity ? units.toString() : '0';
+  const fits = digits.length > decimals + MIN_PLAIN_EXPONENT && digits.length <= decimals + MAX_PLAIN_DIGITS;
+  if (fits && digits !== '0') return { text: withPoint(value, digits, decimals), rounding };
+  return toSignificantDigits(value, Math.max(decimals, MIN_MANTISSA_PLACES) + 1);
 }
 
 /** `count` significant digits, in E notation only if the point falls outside them. */

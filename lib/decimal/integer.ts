@@ -17,8 +17,13 @@ export const MAX_INTEGER_BITS = 64_000;
 
 type Wrapped = Integer & { value: bigint };
 
-/** `value` is a safe integer or a string of ASCII digits with an optional minus. */
-export const integer = (value: number | string): Integer => bigInt(BigInt(value));
+/** `value` is a safe integer or a string of ASCII digits with an optional minus. Hermes reads a long one faster in halves. */
+export function integer(value: number | string): Integer {
+  if (typeof value === 'number' || value.length < 300) return bigInt(BigInt(value));
+  const half = value.length >> 1;
+  const [high, low] = [integer(value.slice(0, -half)).multiply(powerOfTen(half)), integer(value.slice(-half))];
+  return value.startsWith('-') ? high.subtract(low) : high.add(low);
+}
 
 export const INT_0 = integer(0);
 export const INT_1 = integer(1);
@@ -31,109 +36,115 @@ export function signOf(n: Integer): Sign {
   return value > 0n ? 1 : value < 0n ? -1 : 0;
 }
 
+export const areEqual = (a: Integer, b: Integer) => (a as Wrapped).value === (b as Wrapped).value;
 export const isOne = (n: Integer) => (n as Wrapped).value === 1n;
 
-const WORD = 1n << 62n;
-const MINUS_WORD = -WORD;
-
 /** A double close to n, and equal to it if n is safe. For counts, estimates and seeds; never for a result. */
-export function toDouble(n: Integer): number {
-  const { value } = n as Wrapped;
-  if (value < WORD && value > MINUS_WORD) return Number(value);
-  // Hermes 0.12 converts longer integers wrongly, so only the leading bits are converted.
-  const dropped = bitLength(n) - 60;
-  return toDouble(shift(n, -dropped)) * 2 ** dropped;
-}
+export const toDouble = (n: Integer) => Number((n as Wrapped).value);
 
-/** Converting a count costs more than a short shift does. */
-const COUNTS = Array.from({ length: 512 }, (_, count) => BigInt(count));
+/** Most denominators are this very 1. */
+export const product = (a: Integer, b: Integer): Integer => (a === INT_1 ? b : b === INT_1 ? a : a.multiply(b));
+
+/** a × b + c × d */
+export const crossSum = (a: Integer, b: Integer, c: Integer, d: Integer): Integer =>
+  bigInt((a as Wrapped).value * (b as Wrapped).value + (c as Wrapped).value * (d as Wrapped).value);
+
+const SMALL: bigint[] = [];
+
+/** A count of 0 or more. Converting one costs more than a short shift or product does, so small ones are kept. */
+const counted = (count: number) => (count < 1024 ? (SMALL[count] ??= BigInt(count)) : BigInt(count));
 
 /** n × 2^by, rounded toward −∞. */
 export function shift(n: Integer, by: number): Integer {
-  return bigInt(
-    by >= 0 ? (n as Wrapped).value << (COUNTS[by] ?? BigInt(by)) : (n as Wrapped).value >> (COUNTS[-by] ?? BigInt(-by)),
-  );
+  if (by === 0) return n;
+  return bigInt(by > 0 ? (n as Wrapped).value << counted(by) : (n as Wrapped).value >> counted(-by));
 }
 
-/** The next term of a series: a × b / 2^bits, rounded down, then over `divisor` > 0, rounded toward 0. */
-export function seriesTerm(a: Integer, b: Integer, bits: number, divisor: number): Integer {
-  const product = ((a as Wrapped).value * (b as Wrapped).value) >> (COUNTS[bits] ?? BigInt(bits));
-  return bigInt(divided(product, COUNTS[divisor] ?? BigInt(divisor)));
+/**
+ * 1 + x·a₁/b₁ × (1 + x·a₂/b₂ × (…)) to `count` levels, where x and the result have `bits` binary places.
+ * The bs are multiplied up, so that there is one division and not one a term.
+ */
+export function nestedSeries(
+  x: Integer,
+  bits: number,
+  count: number,
+  a: (k: number) => number,
+  b: (k: number) => number,
+): Integer {
+  const { value } = x as Wrapped;
+  const by = counted(bits);
+  let below = 1n << by;
+  let above = below;
+  for (let k = count; k > 0; k--) {
+    const factor = a(k);
+    below *= counted(b(k));
+    above = below + (((factor === 1 ? above : above * counted(factor)) * value) >> by);
+  }
+  return bigInt(divided(above, below >> by));
 }
 
-const POWERS_OF_TWO = COUNTS.map((count) => 1n << count);
-const PAST_TABLE = 1n << 511n;
-const HALVINGS = [32_768, 16_384, 8192, 4096, 2048, 1024, 512, 256].map((bits) => ({
+const HALVINGS = [32_768, 16_384, 8192, 4096, 2048, 1024, 512].map((bits) => ({
   bits,
   count: BigInt(bits),
   power: 1n << BigInt(bits),
 }));
-const SHORT = 1n << 256n;
-const MINUS_SHORT = -SHORT;
-
-/** Whether both are within 256 bits; `positive` is above zero. Quicker than asking their lengths. */
-export function areShort(signed: Integer, positive: Integer): boolean {
-  const value = (signed as Wrapped).value;
-  return value < SHORT && value > MINUS_SHORT && (positive as Wrapped).value < SHORT;
-}
 
 /** The number of bits in |n|; 0 for 0. */
 export const bitLength = (n: Integer) => lengthOf((n as Wrapped).value);
 
-function lengthOf(value: bigint): number {
-  let top = value < 0n ? -value : value;
-  let length = 0;
-  // Cut a long number down to the table, then search the table.
-  while (top >= PAST_TABLE) {
-    for (const { bits, count, power } of HALVINGS) {
-      if (top < power) continue;
-      top >>= count;
-      length += bits;
-    }
-  }
-  let rest = 0;
-  for (let step = 256; step > 0; step >>= 1) {
-    if (top >= (POWERS_OF_TWO[rest + step - 1] as bigint)) rest += step;
-  }
-  return length + rest;
-}
-
-/** The engine divides a dividend of up to this many bits itself. */
-const PLAIN_BITS = 1024;
-const PLAIN = 1n << BigInt(PLAIN_BITS);
-const MINUS_PLAIN = -PLAIN;
-
-/**
- * a / b and its remainder, for 0 ≤ a < 2^aBits and b of `bBits` bits. Hermes divides bit by bit, at a cost that
- * grows with the square of the dividend's length, so a long division is cut into short ones and products.
- */
-function longDivision(a: bigint, aBits: number, b: bigint, bBits: number): [bigint, bigint] {
-  if (a < b) return [0n, a];
-  const quotientBits = aBits - bBits + 1;
-  const spare = bBits - quotientBits - 32;
-  if (aBits > PLAIN_BITS && spare <= 0) {
-    // Each half of the quotient in turn.
-    const half = quotientBits >> 1;
-    const by = BigInt(half);
-    const top = a >> by;
-    const [high, carried] = longDivision(top, aBits - half, b, bBits);
-    const [low, rest] = longDivision(a - ((top - carried) << by), bBits + half, b, bBits);
-    return [(high << by) + low, rest];
-  }
-  // The leading bits give the quotient, or one more.
-  const by = BigInt(Math.max(0, spare));
-  const guess = aBits > PLAIN_BITS ? longDivision(a >> by, aBits - spare, b >> by, bBits - spare)[0] : a / b;
-  const rest = a - guess * b;
-  return rest < 0n ? [guess - 1n, rest + b] : [guess, rest];
-}
-
-const isPlain = (value: bigint) => value < PLAIN && value > MINUS_PLAIN;
 const size = (value: bigint) => (value < 0n ? -value : value);
-const divideSizes = (a: bigint, b: bigint) => longDivision(size(a), lengthOf(a), size(b), lengthOf(b));
+
+function lengthOf(value: bigint): number {
+  const estimate = Math.log2(Math.abs(Number(value)));
+  if (estimate < 0) return 0;
+  if (estimate === Infinity) {
+    const whole = size(value);
+    const { bits, count } = HALVINGS.find(({ power }) => whole >= power) as (typeof HALVINGS)[number];
+    return bits + lengthOf(whole >> count);
+  }
+  // Only next to a power of two can the double be on the wrong side of it.
+  const nearest = Math.round(estimate);
+  if (Math.abs(estimate - nearest) > 1e-9) return Math.ceil(estimate);
+  return size(value) < 1n << counted(nearest) ? nearest : nearest + 1;
+}
+
+/** Hermes finds a quotient one bit at a time, so past this size a division is made of products instead. */
+const PLAIN_DIVIDEND = 1n << 400n;
+
+/** 2^(length + bits) / b to within a few units, for b > 0 of `length` bits, by Newton's method. */
+function inverse(b: bigint, length: number, bits: number): bigint {
+  const kept = Math.min(length, bits + 8);
+  const top = b >> BigInt(length - kept);
+  if (bits <= 120) return (1n << BigInt(kept + bits)) / top;
+  const half = (bits >> 1) + 4;
+  const rough = inverse(top, kept, half);
+  const miss = (1n << BigInt(kept + half)) - top * rough;
+  return (rough << BigInt(bits - half)) + ((rough * miss) >> BigInt(kept + 2 * half - bits));
+}
+
+/** a / b for a ≥ 0 and b > 0. The inverse only guesses each part: what is left of a is always exact. */
+function longDivision(a: bigint, b: bigint): bigint {
+  const length = lengthOf(b);
+  let excess = lengthOf(a) - length;
+  const bits = Math.min(Math.max(0, excess), Math.max(length >> 1, 1024)) + 8;
+  const factor = inverse(b, length, bits);
+  let result = 0n;
+  for (; excess > 2; excess = lengthOf(a) - length) {
+    const later = Math.max(0, excess + 8 - bits);
+    const part = ((a >> BigInt(length + later - 8)) * factor) >> BigInt(bits + 8);
+    a -= (part * b) << BigInt(later);
+    result += part << BigInt(later);
+  }
+  for (; a < 0n; result--) a += b;
+  for (; a >= b; result++) a -= b;
+  return result;
+}
+
+const isPlain = (a: bigint, b: bigint) => size(a) < PLAIN_DIVIDEND || b === 0n;
 
 function divided(a: bigint, b: bigint): bigint {
-  if (isPlain(a) || b === 0n) return a / b;
-  const [result] = divideSizes(a, b);
+  if (isPlain(a, b)) return a / b;
+  const result = longDivision(size(a), size(b));
   return a < 0n === b < 0n ? result : -result;
 }
 
@@ -141,12 +152,19 @@ function divided(a: bigint, b: bigint): bigint {
 export const quotient = (a: Integer, b: Integer): Integer =>
   bigInt(divided((a as Wrapped).value, (b as Wrapped).value));
 
+/** |a| / b for b > 0, rounded half up, and whether that made it larger (1) or smaller (−1). */
+export function roundedQuotient(a: Integer, b: Integer): { units: Integer; rounding: Sign } {
+  const dividend = size((a as Wrapped).value);
+  const divisor = (b as Wrapped).value;
+  const units = divided(dividend, divisor);
+  const rest = dividend - units * divisor;
+  if (rest + rest >= divisor) return { units: bigInt(units + 1n), rounding: 1 };
+  return { units: bigInt(units), rounding: rest === 0n ? 0 : -1 };
+}
+
 /** What `quotient` leaves, with the sign of a. */
 export function remainder(a: Integer, b: Integer): Integer {
-  const { value } = a as Wrapped;
-  if (isPlain(value) || signOf(b) === 0) return a.mod(b);
-  const [, rest] = divideSizes(value, (b as Wrapped).value);
-  return bigInt(value < 0n ? -rest : rest);
+  return isPlain((a as Wrapped).value, (b as Wrapped).value) ? a.mod(b) : a.subtract(quotient(a, b).multiply(b));
 }
 
 /** An estimate of log₂|n|, good to about 15 digits. */
@@ -154,6 +172,9 @@ export function log2(n: Integer): number {
   const dropped = Math.max(0, bitLength(n) - 60);
   return Math.log2(Math.abs(toDouble(shift(n, -dropped)))) + dropped;
 }
+
+/** n modulo 2^bits, never negative, for up to 52 bits. */
+export const lowBits = (n: Integer, bits: number) => Number(BigInt.asUintN(bits, (n as Wrapped).value));
 
 /** How many times 2 divides n, which is not 0. */
 export function twosIn(n: Integer): number {
@@ -168,15 +189,30 @@ export function powerOfTen(exponent: number): Integer {
   return (smallPowersOfTen[exponent] ??= INT_10.pow(exponent));
 }
 
+/** In decimal. Hermes writes one digit at a time, each with a division of the whole number, so a long one is halved first. */
+export function digitsOf(n: Integer): string {
+  const half = Math.floor(bitLength(n) * 0.15);
+  if (half < 300) return n.toString();
+  const unit = powerOfTen(half);
+  const high = quotient(n, unit);
+  return digitsOf(high) + digitsOf(n.subtract(high.multiply(unit)).abs()).padStart(half, '0');
+}
+
 /**
  * The greatest common divisor, or 1 if Euclid's algorithm has not found it within `maxSteps`.
  * The number of steps depends on how long a/b is in lowest terms, not on how long a and b are, so
  * giving up only leaves fractions that would have stayed long anyway.
  */
-export function commonFactor(a: Integer, b: Integer, maxSteps: number): Integer {
+export function commonFactor(
+  a: Integer,
+  b: Integer,
+  maxSteps: number,
+  beforeStep?: (a: Integer, b: Integer) => void,
+): Integer {
   for (let step = 0; signOf(b) !== 0; step++) {
     if (step === maxSteps || isOne(b)) return INT_1;
-    const rest = remainder(a, b);
+    beforeStep?.(a, b);
+    const rest = remainder(a, b).abs();
     a = b;
     b = rest;
   }

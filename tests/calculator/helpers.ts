@@ -1,6 +1,6 @@
 import { calculateText, parseText } from '@/lib/calculator';
 
-export const DEFAULTS = { angle: 'deg', decimals: 10, decimalMark: '.' };
+export const DEFAULTS = { angle: 'deg', decimals: 10, groupMark: ',' };
 
 /** The shown text, or the error's cause. */
 export function calc(text, options = {}) {

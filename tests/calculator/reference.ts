@@ -43,6 +43,9 @@ export function referenceAt(precision) {
       '³': ['pow', 3],
       '√': ['sqrt'],
       '∛': ['cbrt'],
+      '∜': ['pow', 0.25],
+      '°': ['times', pi.div(180).div(unit)],
+      abs: ['abs'],
       ln: ['ln'],
       log: ['log'],
     }[name];

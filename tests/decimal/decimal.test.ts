@@ -2,7 +2,7 @@ import bigInt from 'big-integer';
 import * as fc from 'fast-check';
 
 import { Decimal, localize, styleOfLocale } from '@/lib/decimal';
-import { bitLength, floorRoot, quotient, remainder } from '@/lib/decimal/integer';
+import { bitLength, digitsOf, floorRoot, integer, quotient, remainder } from '@/lib/decimal/integer';
 
 const huge = fc.bigInt({ min: -(2n ** 3000n), max: 2n ** 3000n });
 const anyDecimal = fc.tuple(fc.bigInt(), fc.bigInt({ min: 1n })).map(([num, den]) => Decimal.from(`${num}/${den}`));
@@ -54,6 +54,15 @@ test('bit lengths are exact, next to powers of two as well', () => {
   fc.assert(
     fc.property(fc.oneof(huge, nearPower), (n) => {
       expect(bitLength(bigInt(n))).toBe(n === 0n ? 0 : n.toString(2).replace('-', '').length);
+    }),
+  );
+});
+
+test('a long number is written and read whole, runs of zeros too', () => {
+  fc.assert(
+    fc.property(huge, fc.nat(3000), fc.bigInt(), (high, zeros, low) => {
+      const n = high * 10n ** BigInt(zeros) + low;
+      expect([digitsOf(bigInt(n)), integer(`${n}`).value]).toEqual([`${n}`, n]);
     }),
   );
 });

@@ -5,9 +5,9 @@
 import { floorRoot, INT_0, INT_1, INT_2, quotient, shift } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
-import { productCost } from './budget';
+import { Budget, productCost, quotientCost, rootCost } from './budget';
 import { ln2 } from './constants';
-import { DOUBT, type Pass } from './pass';
+import { DOUBT, Pass } from './pass';
 import { expSeries, oddSeries, sinSeries } from './series';
 
 const ONE = new Ball(INT_1, INT_0, 0);
@@ -22,7 +22,7 @@ export function ballExp(x: Ball, { bits, budget }: Pass): Ball {
   const scale = bits + 16;
   const k = Math.round(x.estimate() / Math.LN2);
   const { mid, radius } = x.rescale(-scale);
-  const log = ln2(scale, budget);
+  const log = k === 0 ? ONE : ln2(scale, budget);
   const rest = mid.subtract(log.mid.multiply(k));
   const error = radius.add(log.radius.multiply(Math.abs(k)));
   return new Ball(expSeries(rest, scale, budget), shift(error, 1).add(INT_2), k - scale).trim(bits);
@@ -43,19 +43,35 @@ export function ballCos(x: Ball, pass: Pass): Ball {
 /** atan or atanh of num/den, which is small. The slope there is under 2. */
 function smallInverse(num: Ball, den: Ball, alternating: boolean, { bits, budget }: Pass): Ball {
   if (den.holdsZero) throw DOUBT;
-  budget.spend(12 * productCost(bits));
+  budget.spend(quotientCost(bits) + 4 * productCost(bits) + 30 * productCost(bits, 0));
   const x = num.divide(den, bits);
   if (x.magnitude > -4) throw DOUBT;
   return new Ball(oddSeries(x.mid, -x.exponent, alternating, budget), shift(x.radius, 1).add(INT_2), x.exponent);
+}
+
+function seedAt(angle: number, pass: Pass) {
+  const seed = Ball.seed(angle, pass.bits);
+  return { seed, sin: ballSin(seed, pass), cos: ballCos(seed, pass) };
+}
+
+const TABLE_PASS = new Pass(112, 'rad', new Budget(Infinity));
+const TABLE_STEPS = 128;
+const table = new Map<number, ReturnType<typeof seedAt>>();
+
+/** For few bits a coarse seed will do, and those are few enough to keep. */
+function seedNear(angle: number, pass: Pass) {
+  if (pass.bits > TABLE_PASS.bits) return seedAt(angle, pass);
+  const steps = Math.round(angle * TABLE_STEPS);
+  const entry = table.get(steps) ?? seedAt(steps / TABLE_STEPS, TABLE_PASS);
+  table.set(steps, entry);
+  return entry;
 }
 
 export function ballAtan(x: Ball, pass: Pass): Ball {
   if (x.magnitude < SMALL_MAGNITUDE) return smallInverse(x, ONE, true, pass);
   // For a seed g near the answer, atan x = g + atan((x cos g − sin g) / (cos g + x sin g)).
   const { bits } = pass;
-  const seed = Ball.seed(Math.atan(x.estimate(Math.max(0, x.magnitude - 500))), bits);
-  const sin = ballSin(seed, pass);
-  const cos = ballCos(seed, pass);
+  const { seed, sin, cos } = seedNear(Math.atan(x.estimate(Math.max(0, x.magnitude - 500))), pass);
   const num = x.multiply(cos, bits).add(sin.negate(), bits);
   const den = cos.add(x.multiply(sin, bits), bits);
   return seed.add(smallInverse(num, den, true, pass), bits);
@@ -75,7 +91,7 @@ export function ballLn(x: Ball, pass: Pass): Ball {
 
 /** For x above zero, and `degree × bits` within `MAX_INTEGER_BITS`. */
 export function ballRoot(x: Ball, degree: number, { bits, budget }: Pass): Ball {
-  budget.spend(8 * degree * productCost(bits));
+  budget.spend(rootCost(bits, degree));
   const exponent = Math.floor(x.magnitude / degree) - bits;
   const root = floorRoot(shift(x.mid, x.exponent - exponent * degree), degree);
   // A root's relative error is at most that of its argument.

@@ -6,6 +6,7 @@ import {
   INT_2,
   INT_3,
   integer,
+  isOne,
   quotient,
   shift,
   signOf,
@@ -40,6 +41,10 @@ export class Ball {
   }
 
   static fromDecimal({ num, den }: Decimal, bits: number): Ball {
+    if (isOne(den)) {
+      const spare = bits - bitLength(num);
+      return new Ball(shift(num, spare), INT_1, -spare);
+    }
     // A long denominator is cut first, which moves the quotient by far less than one unit.
     const denBits = bitLength(den);
     const cut = Math.max(0, denBits - bits - 8);
@@ -72,9 +77,9 @@ export class Ball {
     return toDouble(shift(this.mid, this.exponent - this.magnitude + 60)) * 2 ** (this.magnitude - 60 - scale);
   }
 
-  /** The midpoint, moved `side` radii away from zero. */
-  point(side: -1 | 0 | 1): Decimal {
-    const units = this.mid.add(this.radius.multiply(side * signOf(this.mid)));
+  /** The end nearer to zero (−1) or farther from it (1). */
+  point(side: -1 | 1): Decimal {
+    const units = (signOf(this.mid) || 1) !== side ? this.mid.subtract(this.radius) : this.mid.add(this.radius);
     return this.exponent >= 0
       ? new Decimal(shift(units, this.exponent), INT_1)
       : new Decimal(units, shift(INT_1, -this.exponent));

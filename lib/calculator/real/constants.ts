@@ -7,21 +7,21 @@ import type { Budget } from './budget';
 /** Each block is off by under 3 units, and no constant sums over 2^18 of them, weights included. */
 const GUARD_BITS = 24;
 
-/** So many terms are added as one short fraction, which saves as many long divisions. */
-const BLOCK = 64;
-
 /** atan(1/n) or atanh(1/n), times 2^bits. */
 function inverseSeries(n: number, bits: number, alternating: boolean): Integer {
+  // So many terms are added as one short fraction, which saves as many long divisions.
+  const block = Math.ceil((3 * Math.sqrt(bits)) / Math.log2(n));
   const ratio = integer(alternating ? -n * n : n * n);
-  const blockRatio = ratio.pow(BLOCK);
+  const blockRatio = ratio.pow(block);
   let sum = INT_0;
   let power = quotient(shift(INT_1, bits), integer(n));
-  for (let first = 1; signOf(power) !== 0; first += 2 * BLOCK) {
+  for (let first = 1; signOf(power) !== 0; first += 2 * block) {
     // 1/k + (1/(k+2) + (…)/ratio)/ratio, from the inside out.
     let [num, den] = [INT_0, INT_1];
-    for (let k = first + 2 * (BLOCK - 1); k >= first; k -= 2) {
+    for (let k = first + 2 * (block - 1); k >= first; k -= 2) {
       den = den.multiply(ratio);
-      [num, den] = [num.multiply(k).add(den), den.multiply(k)];
+      num = num.multiply(k).add(den);
+      den = den.multiply(k);
     }
     sum = sum.add(quotient(power.multiply(num), den));
     power = quotient(power, blockRatio);
@@ -35,7 +35,7 @@ function constant(name: string, alternating: boolean, terms: readonly (readonly 
   let known = INT_0;
   let knownBits = 0;
   return (bits: number, budget: Budget): Ball => {
-    budget.spendOnce(name, bits * termsPerBit * (250 + bits / 9));
+    budget.spendOnce(name, bits * (500 + bits / 25) + 1000 * bits * termsPerBit);
     if (bits + GUARD_BITS > knownBits) {
       // With some to spare, so that a slightly longer need does not start again.
       knownBits = Math.ceil(bits * 1.125) + GUARD_BITS;

@@ -3,24 +3,16 @@ import type { Budget } from './budget';
 
 export type AngleUnit = 'deg' | 'rad';
 
-/** Thrown when a pass cannot decide something that more bits might. */
+/** Thrown when a step cannot be decided yet. More bits may settle it, or algebra. */
 export const DOUBT = Symbol('doubt');
 
-/** The first precision at which two values may count as equal. */
-export const ASSUMING_BITS = 896;
 /** Products of this many bits, with their guard bits, still fit in `MAX_INTEGER_BITS`. */
 export const MAX_BITS = 31_000;
 
-/** One evaluation of a tree at one precision, and what was learnt on the way. */
+/** One evaluation of a tree at one precision. */
 export class Pass {
   /** The position of the step being worked on. */
   at = 0;
-  /** Some step lost its digits, so a ball around zero may hide anything. */
-  lostDigits = false;
-  /** A decision took two values as equal without proof. */
-  assumedEqual = false;
-  /** The bits spanned by the longest, largest or smallest step. */
-  extent = 0;
 
   constructor(
     readonly bits: number,
@@ -28,12 +20,14 @@ export class Pass {
     readonly budget: Budget,
   ) {}
 
-  /**
-   * Whether more bits might undo an assumption. A step of 1E−150 can leave a difference of its
-   * square or cube, as in 1−cos(1E−150), so the search goes that much deeper.
-   */
-  get needsConfirming(): boolean {
-    return this.assumedEqual && this.bits < ASSUMING_BITS - 150 + 3 * this.extent;
+  /** Whether algebra has been tried on the balls of this pass. Until then, any of them may be a plain fraction. */
+  get triesAlgebra(): boolean {
+    return false;
+  }
+
+  /** For work on a ball that has few certain bits, since more would add nothing. */
+  withAtMost(bits: number): Pass {
+    return bits < this.bits ? new Pass(Math.max(bits, 64), this.angle, this.budget) : this;
   }
 
   error(cause: Cause): CalcError {

@@ -3,7 +3,7 @@ import { INT_1, MAX_INTEGER_BITS, signOf, toDouble, twosIn, type Integer } from 
 
 import { Ball } from './ball';
 import { ballRoot } from './ball-functions';
-import { exactPower, exactRoot, log2Of, lowestTerms } from './exact';
+import { exactPower, exactRoot, log2Of, lowestTerms } from './fraction';
 import { exp, ln } from './logarithm';
 import { DOUBT, type Pass } from './pass';
 import { decideSign, decideWhole, divide, multiply, toBall, type Real } from './real';
@@ -18,16 +18,16 @@ export function power(base: Real, exponent: Real, pass: Pass): Real {
     const whole = decideWhole(exponent, pass);
     return whole ? wholePower(base, whole, pass) : fractionPower(base, exponent, pass);
   }
-  const sign = decideSign(base, pass);
+  const sign = decideSign(base);
   if (sign === 0) return zeroPower(exponent, pass);
   if (sign > 0) return positivePower(base, exponent, pass);
-  const whole = decideWhole(exponent, pass);
-  if (!whole) throw pass.error('not-defined');
-  return wholePower(base, whole, pass);
+  // Algebra may yet find the exponent to be a fraction with an odd denominator.
+  if (!pass.triesAlgebra || decideWhole(exponent, pass)) throw DOUBT;
+  throw pass.error('not-defined');
 }
 
 function zeroPower(exponent: Real, pass: Pass): Real {
-  const sign = decideSign(exponent, pass);
+  const sign = decideSign(exponent);
   if (sign <= 0) throw pass.error(sign < 0 ? 'division-by-zero' : 'not-defined');
   return Decimal.ZERO;
 }
@@ -46,7 +46,7 @@ function nearZeroPower(base: Ball, exponent: Decimal): Ball {
 function wholePower(base: Real, whole: Integer, pass: Pass): Real {
   const exponent = new Decimal(whole, INT_1);
   if (isNearZero(base) && signOf(whole) > 0) return nearZeroPower(base, exponent);
-  const sign = decideSign(base, pass);
+  const sign = decideSign(base);
   if (sign === 0) return zeroPower(exponent, pass);
 
   const count = toDouble(whole);
@@ -73,7 +73,7 @@ export function fractionPower(base: Real, exponent: Decimal, pass: Pass): Real {
   // In lowest terms: above 0 the numerator is even, below 0 the denominator is.
   const twos = twosIn(exponent.num) - twosIn(exponent.den);
   if (isNearZero(base) && twos >= 0 && exponent.sign > 0) return nearZeroPower(base, exponent);
-  const sign = decideSign(base, pass);
+  const sign = decideSign(base);
   if (sign === 0) return zeroPower(exponent, pass);
   if (sign < 0) {
     if (twos < 0) throw pass.error('not-defined');

@@ -5,9 +5,9 @@ import { bitLength, integer } from '@/lib/decimal/integer';
 import { MAX_EXPONENT } from '../limits';
 import { Ball } from './ball';
 import { productCost } from './budget';
-import { isShort, lengthOf } from './exact';
-import { ASSUMING_BITS, DOUBT, type Pass } from './pass';
-import { decideOrder, decideSign, watchDigits, type Real } from './real';
+import { lengthOf } from './fraction';
+import { DOUBT, type Pass } from './pass';
+import { decideOrder, decideSign, type Real } from './real';
 
 /** 2^this is just under 10^MAX_EXPONENT. */
 const MAX_MAGNITUDE = Math.floor(MAX_EXPONENT * Math.log2(10));
@@ -18,26 +18,21 @@ function checkSize(x: Real, magnitude: number, pass: Pass): void {
   // Lengths alone settle all but a step within a few bits of a limit.
   if (Math.abs(magnitude) < MAX_MAGNITUDE - 2) return;
   ceiling ??= Decimal.from(`1E${MAX_EXPONENT}`);
-  const size = decideSign(x, pass) < 0 ? x.negate() : x;
+  const size = decideSign(x) < 0 ? x.negate() : x;
   if (magnitude > 0 && decideOrder(size, ceiling, pass) >= 0) throw pass.error('too-large');
   if (magnitude < 0 && decideOrder(size, ceiling.reciprocal(), pass) < 0) throw pass.error('too-small');
 }
 
-/** Checks the result of one step, and notes what later decisions need to know of it. */
 export function checkStep(x: Real, pass: Pass): Real {
   if (x instanceof Decimal) {
-    if (pass.bits >= ASSUMING_BITS) pass.extent = Math.max(pass.extent, lengthOf(x));
-    if (isShort(x)) return x;
     if (x.sign === 0) return Decimal.ZERO;
-    pass.budget.spend(lengthOf(x));
+    pass.budget.spend(2 * productCost(lengthOf(x), 0));
     checkSize(x, bitLength(x.num) - bitLength(x.den), pass);
   } else if (x.holdsZero) {
     if (x.magnitude > MAX_MAGNITUDE) throw DOUBT;
     // Widened, so that repeated products cannot run the exponent out of range.
     if (x.magnitude < -2 * MAX_MAGNITUDE) return Ball.aroundZero(-2 * MAX_MAGNITUDE);
   } else {
-    watchDigits(x, pass);
-    pass.extent = Math.max(pass.extent, Math.abs(x.magnitude));
     checkSize(x, x.magnitude > 0 ? x.magnitude : x.leastMagnitude, pass);
   }
   return x;
@@ -46,7 +41,7 @@ export function checkStep(x: Real, pass: Pass): Real {
 /** The value of a number token. Its size is checked from its text, before it is built. */
 export function literal(text: string, pass: Pass): Decimal {
   const { digits, exponent } = splitLiteral(text);
-  if (Math.abs(exponent) > 100) {
+  if (exponent > 100 || exponent < -100) {
     const length = digits.replace(/^0+/, '').length;
     if (length === 0) return Decimal.ZERO;
     if (length + exponent > MAX_EXPONENT) throw pass.error('too-large');

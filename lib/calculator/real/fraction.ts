@@ -1,20 +1,8 @@
 /** Exact sums, products and roots that give up, before the work, if the fraction would grow too long. */
 import { ALIGNING_STEPS, Decimal, REDUCING_STEPS } from '@/lib/decimal/decimal';
-import {
-  areShort,
-  bitLength,
-  commonFactor,
-  floorRoot,
-  isOne,
-  log2,
-  MAX_INTEGER_BITS,
-  type Integer,
-} from '@/lib/decimal/integer';
+import { bitLength, commonFactor, floorRoot, isOne, log2, MAX_INTEGER_BITS, type Integer } from '@/lib/decimal/integer';
 
-import { productCost, type Budget } from './budget';
-
-/** A short fraction is far from every limit, and costs too little to count. */
-export const isShort = (x: Decimal) => areShort(x.num, x.den);
+import { productCost, quotientCost, rootCost, type Budget } from './budget';
 
 export const lengthOf = ({ num, den }: Decimal) => Math.max(bitLength(num), bitLength(den));
 
@@ -23,17 +11,19 @@ export const log2Of = ({ num, den }: Decimal) => log2(num) - log2(den);
 
 /** Pays for dividing the numerator by the denominator. */
 export function payForDivision(x: Decimal, budget: Budget): void {
-  if (!isShort(x)) budget.spend(3 * productCost(bitLength(x.num), bitLength(x.den)));
+  if (!x.isShort) budget.spend(2 * quotientCost(Math.max(0, bitLength(x.num) - bitLength(x.den)), bitLength(x.den)));
 }
 
-function euclidCost(a: number, b: number, maxSteps: number): number {
-  const shorter = Math.min(a, b);
-  return 2 * productCost(a, b) + Math.min(maxSteps, shorter) * (100 + shorter / 2);
+/** A common factor, which is the greatest if Euclid's algorithm finds it within `maxSteps`. */
+export function sharedFactor(a: Integer, b: Integer, maxSteps: number, budget: Budget): Integer {
+  return commonFactor(a, b, maxSteps, (dividend, divisor) => {
+    const length = bitLength(divisor);
+    budget.spend(quotientCost(Math.max(0, bitLength(dividend) - length) + 64, length));
+  });
 }
 
 export function lowestTerms(x: Decimal, budget: Budget): Decimal {
-  if (!isOne(x.den)) budget.spend(euclidCost(bitLength(x.num), bitLength(x.den), REDUCING_STEPS));
-  return x.reduced();
+  return x.cancel(sharedFactor(x.num, x.den, REDUCING_STEPS, budget));
 }
 
 function sumIfFits(a: Decimal, b: Decimal, budget: Budget): Decimal | undefined {
@@ -41,8 +31,7 @@ function sumIfFits(a: Decimal, b: Decimal, budget: Budget): Decimal | undefined 
   const denB = bitLength(b.den);
   const lengthA = Math.max(bitLength(a.num), denA);
   const lengthB = Math.max(bitLength(b.num), denB);
-  budget.spend(euclidCost(denA, denB, ALIGNING_STEPS));
-  const shared = commonFactor(a.den, b.den, ALIGNING_STEPS);
+  const shared = sharedFactor(a.den, b.den, ALIGNING_STEPS, budget);
   const saved = bitLength(shared) - 1;
   if (Math.max(lengthA + denB, lengthB + denA) - saved >= MAX_INTEGER_BITS) return undefined;
   budget.spend(3 * (productCost(lengthA, denB - saved) + productCost(lengthB, denA - saved)));
@@ -50,7 +39,7 @@ function sumIfFits(a: Decimal, b: Decimal, budget: Budget): Decimal | undefined 
 }
 
 export function exactSum(a: Decimal, b: Decimal, budget: Budget): Decimal | undefined {
-  if (isShort(a) && isShort(b)) return a.add(b);
+  if (a.isShort && b.isShort) return a.add(b);
   return sumIfFits(a, b, budget) ?? sumIfFits(lowestTerms(a, budget), lowestTerms(b, budget), budget);
 }
 
@@ -58,12 +47,12 @@ function productIfFits(a: Decimal, b: Decimal, budget: Budget): Decimal | undefi
   const nums = [bitLength(a.num), bitLength(b.num)] as const;
   const dens = [bitLength(a.den), bitLength(b.den)] as const;
   if (Math.max(nums[0] + nums[1], dens[0] + dens[1]) > MAX_INTEGER_BITS) return undefined;
-  budget.spend(2 * (productCost(...nums) + productCost(...dens)) + nums[0] + nums[1] + dens[0] + dens[1]);
+  budget.spend(3 * (productCost(...nums) + productCost(...dens)));
   return a.multiply(b);
 }
 
 export function exactProduct(a: Decimal, b: Decimal, budget: Budget): Decimal | undefined {
-  if (isShort(a) && isShort(b)) return a.multiply(b);
+  if (a.isShort && b.isShort) return a.multiply(b);
   const product = productIfFits(a, b, budget);
   if (product) return product;
   const left = lowestTerms(a, budget);
@@ -76,7 +65,7 @@ function powerIfFits(base: Decimal, exponent: number, budget: Budget): Decimal |
   const numBits = log2(base.num) * Math.abs(exponent);
   const denBits = log2(base.den) * Math.abs(exponent);
   if (Math.max(numBits, denBits) >= MAX_INTEGER_BITS - 1) return undefined;
-  budget.spend(productCost(numBits) / 4 + productCost(denBits) / 4);
+  budget.spend(6000 + productCost(numBits) / 4 + productCost(denBits) / 4);
   return base.pow(exponent);
 }
 
@@ -86,11 +75,11 @@ export function exactPower(base: Decimal, exponent: number, budget: Budget): Dec
   return powerIfFits(Math.abs(exponent) > 16 ? lowestTerms(base, budget) : base, exponent, budget);
 }
 
-function wholeRoot(n: Integer, degree: number, budget: Budget): Integer | undefined {
+export function wholeRoot(n: Integer, degree: number, budget: Budget): Integer | undefined {
   if (isOne(n)) return n;
   const length = bitLength(n);
   if (length <= degree) return undefined;
-  budget.spend(6 * productCost(length));
+  budget.spend(rootCost(length / degree, degree));
   const root = floorRoot(n, degree);
   return root.pow(degree).equals(n) ? root : undefined;
 }
