@@ -1,19 +1,25 @@
 import { useEffect, useState } from 'react';
-import { FlatList } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { BlankSlate } from '@/components/BlankSlate';
-import { Frame } from '@/components/Frame';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Notice } from '@/components/content/Notice';
+import { Txt } from '@/components/content/Txt';
+import { IconButton } from '@/components/controls/IconButton';
+import { Frame } from '@/components/frame/Frame';
+import { byDay } from '@/components/history/days';
+import { DeletedBar } from '@/components/history/DeletedBar';
 import { HistoryRow } from '@/components/history/HistoryRow';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { usePalette } from '@/components/use-look';
+import { usePalette } from '@/components/hooks/use-look';
+import { useNow } from '@/components/hooks/use-now';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { SPACE } from '@/constants/tokens';
 import { forgetAll, loadHistory, useHistory } from '@/store/history';
 
 export default function HistoryRoute() {
   const palette = usePalette();
   const { entries, problem } = useHistory();
+  const now = useNow(60_000);
   const [isAsking, setAsking] = useState(false);
   useEffect(() => void loadHistory(), []);
 
@@ -34,9 +40,20 @@ export default function HistoryRoute() {
         <BlankSlate icon="time-outline" title="No calculations yet" hint="Press = and the result is kept here." />
       ) : (
         <GestureHandlerRootView>
-          <FlatList data={entries} windowSize={7} renderItem={({ item }) => <HistoryRow entry={item} />} />
+          <SectionList
+            sections={byDay(entries ?? [], now)}
+            windowSize={7}
+            stickySectionHeadersEnabled={false}
+            renderSectionHeader={({ section }) => (
+              <Txt role="heading" aria-level={2} kind="caption" style={styles.day}>
+                {section.title}
+              </Txt>
+            )}
+            renderItem={({ item }) => <HistoryRow entry={item} />}
+          />
         </GestureHandlerRootView>
       )}
+      <DeletedBar />
       {isAsking && (
         <ConfirmDialog
           question="Clear all history?"
@@ -49,3 +66,5 @@ export default function HistoryRoute() {
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ day: { padding: SPACE.xs, paddingBottom: SPACE.s } });

@@ -50,16 +50,18 @@ export const STANDARD_KEYS: KeyFace[][] = [
 export const SCIENTIFIC_KEYS: KeyFace[][] = [
   [
     extra('shift', 'Second functions', '2nd'),
-    extra('sin(', 'Sine', 'sin', extra('asin(', 'Inverse sine', 'asin')),
-    extra('cos(', 'Cosine', 'cos', extra('acos(', 'Inverse cosine', 'acos')),
-    extra('tan(', 'Tangent', 'tan', extra('atan(', 'Inverse tangent', 'atan')),
-    extra('ln(', 'Natural logarithm', 'ln', extra('log(', 'Logarithm', 'log')),
+    extra('sin(', 'Sine', 'sin', extra('asin(', 'Inverse sine', 'sin⁻¹')),
+    extra('cos(', 'Cosine', 'cos', extra('acos(', 'Inverse cosine', 'cos⁻¹')),
+    extra('tan(', 'Tangent', 'tan', extra('atan(', 'Inverse tangent', 'tan⁻¹')),
+    extra('ln(', 'Natural logarithm', 'ln'),
+    extra('log(', 'Logarithm', 'log'),
   ],
   [
     extra('²', 'Square', 'x²', extra('!', 'Factorial', 'x!')),
     extra('^', 'Power', 'xʸ', extra('root', 'Any root', 'ʸ√x')),
-    extra('√(', 'Square root', '√', extra('∛(', 'Cube root', '∛')),
-    extra('π', 'Pi', 'π', extra('e', 'The constant e')),
-    extra('E', 'Times ten to the power'),
+    extra('√(', 'Square root', '√', extra('∛(', 'Cube root', '³√x')),
+    extra('π', 'Pi'),
+    extra('e', 'The constant e'),
+    extra('E', 'Times ten to the power', '×10ˣ'),
   ],
 ];

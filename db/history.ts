@@ -1,42 +1,49 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { KeptValue } from '@/lib/calculator';
-import type { ResultPiece } from '@/lib/calculator/pieces';
+import type { AngleUnit } from '@/lib/calculator';
+import type { Calculation } from '@/lib/calculator/sum/record';
 
 import { inTransaction, withDatabase } from './database';
 
 const HISTORY_LIMIT = 1000;
 
-export interface HistoryEntry {
+export interface HistoryEntry extends Calculation {
   id: string;
-  /** With plain numbers; the reader's marks are put in when it is shown. */
-  expression: string;
-  result: ResultPiece;
   mode: 'standard' | 'scientific';
   createdAt: string;
+  /** Given when it is stored. It orders entries of the same moment, so one that is put back returns to its place. */
+  position?: number;
 }
 
-type Row = Omit<HistoryEntry, 'result'> & { result: string; rounded: number; value: string };
+interface Row extends Omit<HistoryEntry, 'pieces' | 'angle' | 'result'> {
+  pieces: string | null;
+  angle: AngleUnit | null;
+  result: string;
+  rounded: number;
+  value: string;
+}
 
 /** Newest first. */
 export async function selectHistory(): Promise<HistoryEntry[]> {
   const rows = await withDatabase((db) =>
-    db.getAllAsync<Row>(
-      'SELECT id, expression, result, rounded, value, mode, createdAt FROM history ORDER BY createdAt DESC, position DESC',
-    ),
+    db.getAllAsync<Row>('SELECT * FROM history ORDER BY createdAt DESC, position DESC'),
   );
-  return rows.map(({ result, rounded, value, ...entry }) => ({
+  return rows.map(({ pieces, angle, result, rounded, value, ...entry }) => ({
     ...entry,
-    result: { text: result, rounded: rounded === 1, value: JSON.parse(value) as KeptValue },
+    pieces: pieces ? JSON.parse(pieces) : undefined,
+    angle: angle ?? undefined,
+    result: { text: result, rounded: rounded === 1, value: JSON.parse(value) },
   }));
 }
 
 /** Call it inside a transaction, so that the cap always holds. */
 export async function addHistory(db: SQLiteDatabase, entry: HistoryEntry): Promise<void> {
-  const { id, expression, result, mode, createdAt } = entry;
+  const { position = null, id, expression, angle = null, result, mode, createdAt } = entry;
+  const [pieces, value] = [entry.pieces ? JSON.stringify(entry.pieces) : null, JSON.stringify(result.value)];
   await db.runAsync(
-    'INSERT INTO history (id, expression, result, rounded, value, mode, createdAt) VALUES (?, ?, ?, ?, ?, ?, ?)',
-    [id, expression, result.text, Number(result.rounded), JSON.stringify(result.value), mode, createdAt],
+    `INSERT INTO history (position, id, expression, pieces, angle, result, rounded, value, mode, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [position, id, expression, pieces, angle, result.text, Number(result.rounded), value, mode, createdAt],
   );
   await db.runAsync(
     `DELETE FROM history WHERE position IN

@@ -9,10 +9,14 @@ const NAMES = {
   '^': 'Power',
   '√': 'Square root',
   '²': 'Square',
+  '(': 'Open bracket',
+  ')': 'Close bracket',
+  '⌫': 'Backspace',
+  C: 'Clear',
 };
 
 export async function keyIn(page, keys) {
   for (const key of keys) await page.getByRole('button', { name: NAMES[key] ?? key, exact: true }).click();
 }
 
-export const goScientific = (page) => page.getByRole('button', { name: /switch to scientific/ }).click();
+export const goScientific = (page) => page.getByRole('radio', { name: 'Scientific' }).click();

@@ -1,40 +1,65 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { CORNER, DISPLAY, PRESSED, SPACE, TOUCH_TARGET, TYPEFACE } from '@/constants/tokens';
+import { IconButton } from '@/components/controls/IconButton';
+import { DISPLAY, PRESSED, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { usesAngle } from '@/lib/calculator/pieces';
 import { readClipboard } from '@/services/clipboard';
-import { paste, toggleAngle, toggleMode, useCalculator } from '@/store/calculator';
+import { paste, setScientific, toggleAngle, useCalculator } from '@/store/calculator';
 import { useSettings } from '@/store/settings';
+
+import { glass, PILL_HEIGHT } from './glass';
 
 export const openHistory = () => router.navigate('/history');
 
-function Pill({ label, spoken, onPress }: { label: string; spoken: string; onPress: () => void }) {
+function Mode({ name, scientific }: { name: string; scientific: boolean }) {
+  const isChosen = useCalculator((state) => state.scientific === scientific);
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => setScientific(scientific)}
+      style={({ pressed }) => [glass.target, pressed && PRESSED]}
+    >
+      <View style={[glass.pill, isChosen ? styles.thumb : styles.clear]}>
+        <Text allowFontScaling={false} style={[glass.label, isChosen && styles.onThumb]}>
+          {name}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** It stays in Standard mode for as long as the sum depends on it. */
+function AnglePill() {
+  const isShown = useCalculator(({ scientific, editor }) => scientific || usesAngle(editor.pieces));
+  const angle = useSettings((settings) => settings.angle);
+  if (!isShown) return null;
   return (
     <Pressable
       role="button"
-      aria-label={spoken}
-      onPress={onPress}
-      style={({ pressed }) => [styles.target, pressed && PRESSED]}
+      aria-label={`${angle}, switch angle unit`}
+      onPress={toggleAngle}
+      style={({ pressed }) => [glass.target, pressed && PRESSED]}
     >
-      <Text maxFontSizeMultiplier={1.2} style={styles.pill}>
-        {label}
-      </Text>
+      <View style={glass.pill}>
+        <Text allowFontScaling={false} style={glass.label}>
+          {angle.toUpperCase()}
+        </Text>
+      </View>
     </Pressable>
   );
 }
 
 export function DisplayBar() {
-  const scientific = useCalculator((state) => state.scientific);
-  const angle = useSettings((settings) => settings.angle);
   return (
     <View style={styles.bar}>
-      <Pill
-        label={scientific ? 'Scientific' : 'Standard'}
-        spoken={scientific ? 'Scientific, switch to standard' : 'Standard, switch to scientific'}
-        onPress={toggleMode}
-      />
-      {scientific && <Pill label={angle.toUpperCase()} spoken={`${angle}, switch angle unit`} onPress={toggleAngle} />}
+      <View role="radiogroup" aria-label="Mode" style={styles.modes}>
+        <View style={[glass.pill, styles.track]} />
+        <Mode name="Standard" scientific={false} />
+        <Mode name="Scientific" scientific />
+      </View>
+      <AnglePill />
       <View style={styles.spacer} />
       <IconButton
         icon="clipboard-outline"
@@ -48,17 +73,11 @@ export function DisplayBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: SPACE.xs, marginRight: -SPACE.s },
+  bar: { flexDirection: 'row', marginLeft: -SPACE.xs, marginRight: -SPACE.s },
   spacer: { flex: 1 },
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
-  pill: {
-    overflow: 'hidden',
-    borderRadius: CORNER.round,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: 6,
-    backgroundColor: DISPLAY.glass,
-    color: DISPLAY.onDisplay,
-    fontFamily: TYPEFACE.bold,
-    fontSize: 13,
-  },
+  modes: { flexDirection: 'row', marginRight: SPACE.xs },
+  track: { position: 'absolute', top: (TOUCH_TARGET - PILL_HEIGHT) / 2, left: 0, right: 0 },
+  thumb: { backgroundColor: DISPLAY.onDisplay },
+  clear: { backgroundColor: 'transparent' },
+  onThumb: { color: DISPLAY.displayStart },
 });

@@ -1,106 +1,82 @@
-import { memo, useRef, type Ref } from 'react';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useCallback, useRef, useState } from 'react';
 import {
   Pressable,
   ScrollView,
   StyleSheet,
-  Text,
   View,
   type GestureResponderEvent,
   type ScrollViewInstance,
   type ViewInstance,
 } from 'react-native';
 
-import { DISPLAY, SPACE, TOUCH_TARGET, TYPEFACE } from '@/constants/tokens';
-import { drawPieces, openBrackets } from '@/lib/calculator/pieces';
-import { putCursor, useCalculator } from '@/store/calculator';
-import { useNumberStyle } from '@/store/settings';
+import { DISPLAY, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { putCursor } from '@/store/calculator';
 
-const Glyph = memo(function Glyph({ text, isFaint }: { text: string; isFaint?: boolean }) {
-  return (
-    <Text maxFontSizeMultiplier={1.3} style={isFaint ? styles.faint : styles.glyph}>
-      {text}
-    </Text>
+import { CURSOR_WIDTH, SumLines } from './SumLines';
+
+/** How far from a glyph a tap is still on the text. */
+const TAP_REACH = 10;
+
+/** How many pieces stand before a tap. Off the text that is all of them, as it is for a keyboard's press. */
+function piecesBefore(lines: ViewInstance | null, x: number, y: number): number {
+  const boxes = Array.from(lines?.children ?? [])
+    .flatMap((word) => Array.from(word.children, (view) => view.getBoundingClientRect()))
+    .filter(({ width }) => width > CURSOR_WIDTH + 0.5);
+  let nearest = { distance: TAP_REACH, count: Infinity };
+  boxes.forEach(({ left, right, top, bottom }, index) => {
+    const distance = Math.hypot(Math.max(0, left - x, x - right), Math.max(0, top - y, y - bottom));
+    if (distance < nearest.distance) nearest = { distance, count: x > (left + right) / 2 ? index + 1 : index };
+  });
+  return nearest.count;
+}
+
+/** The room that the sum stands in. It scrolls only when it is full, and then follows the cursor. */
+export function Expression() {
+  const scroller = useRef<ScrollViewInstance>(null);
+  const lines = useRef<ViewInstance>(null);
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
+  const overflow = Math.max(0, Math.round(needed - room));
+
+  const follow = useCallback(
+    (cursor: ViewInstance | null) => {
+      if (overflow === 0 || !lines.current) return;
+      const below = cursor ? lines.current.getBoundingClientRect().bottom - cursor.getBoundingClientRect().bottom : 0;
+      scroller.current?.scrollTo({ y: Math.max(0, overflow - Math.max(0, below - room / 3)), animated: false });
+    },
+    [overflow, room],
   );
-});
+  const onPress = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) =>
+    putCursor(piecesBefore(lines.current, pageX, pageY));
 
-/** One view for each piece, so that a tap can be placed between two of them. */
-function Line({ ref }: { ref: Ref<ViewInstance> }) {
-  const { editor, typing } = useCalculator();
-  const { pieces, result, tail = 0 } = editor;
-  const texts = drawPieces(pieces, useNumberStyle());
-  const unread = typing?.fault ? typing.text : '';
-  const cursor = pieces.length - tail;
-
-  const line = texts.map((text, index) => <Glyph key={index} text={text} />);
-  if (!result && (pieces.length > 0 || unread)) line.splice(cursor, 0, CURSOR);
-  if (unread) line.splice(cursor, 0, <Glyph key="unread" text={unread} isFaint />);
+  // The basis is measured, because on a phone a scroller whose content may grow would claim the whole card.
   return (
-    <View
-      ref={ref}
-      testID="expression"
-      role="math"
-      aria-label={`Expression: ${texts.join('') || 'empty'}`}
-      style={styles.line}
-    >
-      {line}
-      <Glyph key="end" text={result ? ' =' : ')'.repeat(openBrackets(pieces))} isFaint={!result} />
+    <View style={[styles.room, { flexBasis: Math.max(needed, TOUCH_TARGET) }]}>
+      <ScrollView
+        ref={scroller}
+        scrollEnabled={overflow > 0}
+        showsVerticalScrollIndicator={false}
+        nestedScrollEnabled
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        contentContainerStyle={styles.content}
+      >
+        <Pressable role="button" accessibilityHint="Places the cursor" onPress={onPress} style={styles.target}>
+          <View onLayout={({ nativeEvent }) => setNeeded(nativeEvent.layout.height)}>
+            <SumLines ref={lines} onEdit={follow} />
+          </View>
+        </Pressable>
+      </ScrollView>
+      {overflow > 0 && (
+        <Ionicons aria-hidden name="chevron-expand" size={16} color={DISPLAY.onDisplaySoft} style={styles.more} />
+      )}
     </View>
   );
 }
 
-/** The expression. A key press renders only its line again. */
-export function Expression({ isCompact }: { isCompact: boolean }) {
-  const scroller = useRef<ScrollViewInstance>(null);
-  const line = useRef<ViewInstance>(null);
-
-  const onPress = ({ nativeEvent: { pageX } }: GestureResponderEvent) => {
-    const boxes = Array.from(line.current?.children ?? [], (view) => view.getBoundingClientRect());
-    const glyphs = boxes.filter(({ width }) => width > CURSOR_WIDTH + 1);
-    // A keyboard's press has no place, and puts the cursor at the end.
-    putCursor(pageX ? glyphs.filter(({ left, width }) => left + width / 2 < pageX).length : Infinity);
-  };
-  const followTyping = () => useCalculator.getState().editor.tail || scroller.current?.scrollToEnd({ animated: false });
-
-  return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={followTyping}
-      style={[styles.scroller, !isCompact && styles.roomy]}
-      contentContainerStyle={styles.grow}
-    >
-      <Pressable role="button" accessibilityHint="Places the cursor" onPress={onPress} style={styles.grow}>
-        <Line ref={line} />
-      </Pressable>
-    </ScrollView>
-  );
-}
-
-const CURSOR_WIDTH = 2;
-const GLYPH = { color: DISPLAY.onDisplay, fontFamily: TYPEFACE.medium, fontSize: 22 };
-
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, height: TOUCH_TARGET },
-  roomy: { marginTop: 'auto' },
-  grow: { flexGrow: 1 },
-  line: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingRight: 1,
-    paddingLeft: SPACE.l,
-  },
-  glyph: GLYPH,
-  faint: { ...GLYPH, opacity: 0.65 },
-  cursor: {
-    width: CURSOR_WIDTH,
-    height: 26,
-    marginHorizontal: -1,
-    borderRadius: 1,
-    backgroundColor: DISPLAY.onDisplaySoft,
-  },
+  room: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, paddingLeft: SPACE.s },
+  content: { flexGrow: 1 },
+  target: { flexGrow: 1, justifyContent: 'flex-end' },
+  more: { position: 'absolute', top: SPACE.xs, left: -SPACE.s },
 });
-
-const CURSOR = <View key="cursor" style={styles.cursor} />;

@@ -1,20 +1,20 @@
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Dialog } from '@/components/Dialog';
-import { Notice } from '@/components/Notice';
-import { Txt } from '@/components/Txt';
-import { useCopy } from '@/components/use-copy';
+import { Notice } from '@/components/content/Notice';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { useCopy } from '@/components/hooks/use-copy';
+import { Dialog } from '@/components/overlays/Dialog';
 import { describeError } from '@/lib/calculator';
-import { DETAIL_DIGITS, longDigits, shortFraction } from '@/lib/calculator/details';
-import { writeShown, type ResultPiece } from '@/lib/calculator/pieces';
-import { localizeAll } from '@/lib/decimal';
+import { DETAIL_DIGITS, formOfResult, longDigits, writeExact } from '@/lib/calculator/details';
+import type { KeptResult } from '@/lib/calculator/keep';
+import { writeShown } from '@/lib/calculator/pieces';
 import { UNGROUPED, useNumberStyle } from '@/store/settings';
 
-export function ResultDetails({ result, onClose }: { result: ResultPiece; onClose: () => void }) {
+export function ResultDetails({ result, onClose }: { result: KeptResult; onClose: () => void }) {
   const style = useNumberStyle();
   const [copy, outcome] = useCopy();
   const digits = longDigits(result.value);
-  const fraction = shortFraction(result.value);
+  const form = formOfResult(result.value);
   return (
     <Dialog title="Result" onClose={onClose}>
       {digits.ok ? (
@@ -27,11 +27,11 @@ export function ResultDetails({ result, onClose }: { result: ResultPiece; onClos
       ) : (
         <Notice text={describeError(digits.error)} />
       )}
-      {fraction && (
+      {form && (
         <>
-          <Txt kind="caption">As a fraction</Txt>
+          <Txt kind="caption">Exact form</Txt>
           <Txt testID="fraction" kind="title" selectable>
-            {localizeAll(fraction.replace('-', '−'), style)}
+            {writeExact(form, style)}
           </Txt>
         </>
       )}

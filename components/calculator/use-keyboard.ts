@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { Platform } from 'react-native';
 
-import { preview } from '@/lib/calculator/editor';
 import { writeShown } from '@/lib/calculator/pieces';
+import { preview } from '@/lib/calculator/sum/preview';
 import { copyFigure } from '@/services/clipboard';
-import { paste, press, putCursor, stepCursor, type, useCalculator } from '@/store/calculator';
+import { paste, press, putCursor, stepCursor, type, undo, useCalculator } from '@/store/calculator';
 import { UNGROUPED, useSettings } from '@/store/settings';
 
 const COMMANDS = new Map<string, () => void>([
@@ -27,13 +27,17 @@ const stopTabbing = () => (isTabbing = false);
 function onKey(event: KeyboardEvent): void {
   const { key } = event;
   if (key === 'Tab') isTabbing = true;
+  if (isInDialog()) return;
   const isShortcut = event.metaKey || (event.ctrlKey && !event.altKey) || (event.altKey && key.length > 1);
-  if (isShortcut || (isTabbing && (key === 'Enter' || key === ' ')) || isInDialog()) return;
+  if (isShortcut && key === 'z') undo();
+  if (isShortcut || (isTabbing && (key === 'Enter' || key === ' '))) return;
   const command = COMMANDS.get(key) ?? ([...key].length === 1 ? () => type(key) : undefined);
   if (!command) return;
   event.preventDefault();
   event.stopPropagation();
   stopTabbing();
+  // Its focus ring would promise that Enter presses it.
+  if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
   command();
 }
 
@@ -41,7 +45,7 @@ const onPaste = (event: ClipboardEvent) => isInDialog() || paste(event.clipboard
 
 function onCopy(event: ClipboardEvent): void {
   const { pieces, result } = useCalculator.getState().editor;
-  const shown = result ?? preview(pieces, useSettings.getState());
+  const shown = result ?? preview(pieces, useSettings.getState()).shown;
   if (!shown || document.getSelection()?.toString()) return;
   event.preventDefault();
   void copyFigure(writeShown(shown, UNGROUPED));

@@ -1,24 +1,28 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Panel } from '@/components/Panel';
-import { goBack } from '@/components/Header';
-import { IconButton } from '@/components/IconButton';
-import { swallowClick } from '@/components/swallow-click';
-import { Txt } from '@/components/Txt';
-import { useLook } from '@/components/use-look';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { IconButton } from '@/components/controls/IconButton';
+import { swallowClick } from '@/components/controls/swallow-click';
+import { Tap } from '@/components/controls/Tap';
+import { goBack } from '@/components/frame/Header';
+import { useLook } from '@/components/hooks/use-look';
 import { CORNER, PRESSED, SPACE, type Palette } from '@/constants/tokens';
 import type { HistoryEntry } from '@/db/history';
-import { withDecimals } from '@/lib/calculator/details';
+import { formBeside, formOfResult, withDecimals } from '@/lib/calculator/details';
 import { writeShown } from '@/lib/calculator/pieces';
-import { localizeAll } from '@/lib/decimal';
-import { reuseResult } from '@/store/calculator';
+import { recallSum, reuseResult } from '@/store/calculator';
 import { forgetEntry } from '@/store/history';
 import { numberStyleOf, useSettings } from '@/store/settings';
 
+import { EntrySum, writeSum } from './EntrySum';
+
 const DELETING_SWIPE = 100;
+/** On iOS a swipe to the right goes back, so no drag that way is long enough to move a row. */
+const RIGHTWARD_DRAG = Platform.OS === 'ios' ? 10_000 : undefined;
 
 export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const [styles, palette] = useLook(paint);
@@ -27,15 +31,19 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
 
   const style = numberStyleOf(settings);
   const result = withDecimals(entry.result, settings.decimals);
-  const expression = localizeAll(entry.expression, style);
+  const { pieces, angle } = entry;
+  const expression = writeSum(entry, style);
   const figure = writeShown(result, style);
+  const form = formBeside(result, formOfResult(result.value), style);
+  const unit = angle?.toUpperCase();
+  const spoken = [`Use ${figure}, the result of ${expression}`, unit && `in ${unit}`, form && `exactly ${form}`];
 
-  const reuse = () => {
-    reuseResult(result);
+  const leaveWith = (change: () => void) => () => {
+    change();
     goBack();
   };
   // The row is still there only if deleting failed.
-  const forget = () => forgetEntry(entry.id).then(() => swipeable.current?.close());
+  const forget = () => forgetEntry(entry).then(() => swipeable.current?.close());
   const bin = () => (
     <View aria-hidden style={styles.bin}>
       <Ionicons name="trash-outline" size={22} color={palette.error} />
@@ -46,6 +54,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   return (
     <Swipeable
       ref={swipeable}
+      dragOffsetFromLeft={RIGHTWARD_DRAG}
       leftThreshold={DELETING_SWIPE}
       rightThreshold={DELETING_SWIPE}
       renderLeftActions={bin}
@@ -55,17 +64,37 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
       containerStyle={styles.swipeable}
     >
       <Panel style={styles.row}>
-        <Pressable
+        <Tap
           role="button"
-          aria-label={`Use ${figure}, the result of ${expression}`}
-          onPress={reuse}
+          aria-label={spoken.filter(Boolean).join(', ')}
+          onPress={leaveWith(() => reuseResult(result))}
           style={({ pressed }) => [styles.entry, pressed && PRESSED]}
         >
-          <Txt tone="textSoft" numberOfLines={3}>
-            {expression}
-          </Txt>
-          <Txt kind="title">{figure}</Txt>
-        </Pressable>
+          <EntrySum entry={entry} style={style} />
+          <View style={styles.answer}>
+            <Txt kind="title" style={styles.figure}>
+              {figure}
+            </Txt>
+            {form && (
+              <Txt kind="strong" tone="accent">
+                = {form}
+              </Txt>
+            )}
+            {unit && (
+              <Txt kind="caption" style={styles.unit}>
+                {unit}
+              </Txt>
+            )}
+          </View>
+        </Tap>
+        {pieces && (
+          <IconButton
+            icon="create-outline"
+            spoken={`Edit ${expression}`}
+            color={palette.textSoft}
+            onPress={leaveWith(() => recallSum(pieces, angle))}
+          />
+        )}
         <IconButton icon="close-outline" spoken={`Delete ${expression}`} color={palette.textSoft} onPress={forget} />
       </Panel>
     </Swipeable>
@@ -77,6 +106,15 @@ const paint = (palette: Palette) =>
     swipeable: { marginBottom: SPACE.s, borderRadius: CORNER.key },
     row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
     entry: { flex: 1, paddingVertical: SPACE.m, paddingLeft: SPACE.l },
+    answer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+    figure: { flexShrink: 1 },
+    unit: {
+      overflow: 'hidden',
+      paddingHorizontal: 6,
+      paddingVertical: 2,
+      borderRadius: 6,
+      backgroundColor: palette.accentTint,
+    },
     bin: {
       flex: 1,
       flexDirection: 'row',

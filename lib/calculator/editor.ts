@@ -1,131 +1,155 @@
-/** What each key does to the calculator, as a pure reducer. */
-import { calculate, type CalcSettings, type Shown } from './calculate';
-import { attempt, type CalcError } from './errors';
-import { keep } from './keep';
+/** What each key does to the calculator, as a pure reducer. The rules are in docs/calculator.md. */
+import type { CalcSettings } from './calculate';
+import { withDecimals } from './details';
+import { attempt, describeError, type CalcError } from './errors';
+import { keep, type KeptResult } from './keep';
 import { MAX_LENGTH, tooLong } from './limits';
 import {
   awaitsExponent,
-  isOpening,
-  isOperator,
-  leadingNumber,
+  closeBrackets,
+  completesValue,
+  isCall,
+  isNumeric,
+  isResult,
+  lastOf,
   missingExponent,
-  openBrackets,
-  parsePieces,
+  needsValue,
+  numberEnd,
+  numberStart,
   trailingNumber,
-  type Piece,
-  type ResultPiece,
+  usesAngle,
+  type Pieces,
   type Stroke,
 } from './pieces';
-import type { Tree } from './tree';
+import { evaluatePieces } from './sum/reading';
+import { piecesOf, strokesOf } from './sum/reuse';
+import { addStroke, enclose, settle } from './sum/strokes';
 
-export type Key = Stroke | 'root' | 'clear' | 'backspace' | '=';
+export type Key = Stroke | 'clear' | 'backspace' | '=';
 
+/** All but `pieces` and `tail` last only until the next edit. */
 export interface Editor {
-  pieces: readonly Piece[];
+  pieces: Pieces;
   /** How many pieces stand after the cursor. */
   tail?: number;
-  /** Set by =, until the next key. */
-  result?: ResultPiece;
+  /** What = gave. */
+  result?: KeptResult;
   error?: CalcError;
+  /** The function keys pressed since =. They have taken its result, but give it up if a number follows. */
+  calls?: Pieces;
+  /** A remark on the latest edit, such as why it was refused. */
+  note?: string;
+  /** Whether the latest edit took away something that the person may want back. */
+  hasDiscarded?: boolean;
 }
 
 export const EMPTY_EDITOR: Editor = { pieces: [] };
 
-/** Keys that work on the value before them. */
-const isSuffix = (key: Key) => key === 'root' || '+−×÷^%!²³'.includes(key);
-
-/** What = passes over at the end. */
-const dangles = (piece: Piece | undefined) => isOperator(piece) || piece === 'E';
-
-function dropTrailing(pieces: readonly Piece[], isDangling: (piece: Piece | undefined) => boolean): readonly Piece[] {
-  let end = pieces.length;
-  while (isDangling(pieces[end - 1])) end--;
-  return pieces.slice(0, end);
-}
-
-/** `pieces` are those before the cursor, and `rest` those after it. */
-function append(pieces: readonly Piece[], key: Stroke | 'root', rest: readonly Piece[]): readonly Piece[] {
-  const number = trailingNumber(pieces);
-  const last = pieces[pieces.length - 1];
-  if (awaitsExponent(number) && !/^\d$/.test(key)) return key === '−' && last === 'E' ? [...pieces, key] : pieces;
-  if ((key === '.' || key === 'E') && leadingNumber(rest).includes(key)) return pieces;
-  if (key === '.') return /[.E]/.test(number) ? pieces : number ? [...pieces, key] : [...pieces, '0', key];
-  if (key === 'E') return number.includes('E') ? pieces : number ? [...pieces, key] : [...pieces, '1', key];
-  if (/^\d$/.test(key) && number === '0') return [...pieces.slice(0, -1), key as Stroke];
-  if (key === '−') return [...pieces, key];
-  if (key === ')') return openBrackets(pieces) > 0 && !isOpening(last) && !isOperator(last) ? [...pieces, key] : pieces;
-  const added: Stroke[] = key === 'root' ? ['^', '(', '1', '÷'] : [key];
-  if (!isSuffix(key)) return [...pieces, ...added];
-
-  const kept = dropTrailing(pieces, isOperator);
-  if (kept.length === 0) return ['0', ...added];
-  return isOpening(kept[kept.length - 1]) ? kept : [...kept, ...added];
-}
-
-function finish(editor: Editor, settings: CalcSettings): Editor {
-  const typed = dropTrailing(editor.pieces, dangles);
-  if (editor.result || typed.length === 0) return editor;
-  const failed = (error: CalcError) => ({ ...editor, error });
-  const tree = parsePieces(typed);
-  if (!tree.ok) return failed(tree.error);
-  const shown = calculate(tree.value, settings);
-  if (!shown.ok) return failed(shown.error);
-  const kept = keep(tree.value, settings.angle);
-  if (!kept.ok) return failed(kept.error);
-  const closers = Array<Piece>(openBrackets(typed)).fill(')');
-  return { pieces: [...typed, ...closers], result: { ...shown.value, value: kept.value } };
-}
+/** No negative number is meant to follow these. */
+const UNSIGNED_CALLS = new Set<unknown>(['√(', 'ln(', 'log(']);
 
 const cursorOf = ({ pieces, tail = 0 }: Editor) => pieces.length - tail;
 
-/** Rewrites what stands before the cursor. If `change` throws a CalcError, only the error is new. */
-export function editAtCursor(
-  editor: Editor,
-  change: (before: readonly Piece[], rest: readonly Piece[]) => readonly Piece[],
-): Editor {
-  const rest = editor.pieces.slice(cursorOf(editor));
-  const changed = attempt(() => {
-    const pieces = [...change(editor.result ? [] : editor.pieces.slice(0, cursorOf(editor)), rest), ...rest];
-    if (pieces.length > MAX_LENGTH) throw tooLong();
-    return pieces;
-  });
-  if (!changed.ok) return { ...editor, error: changed.error };
-  return rest.length > 0 ? { pieces: changed.value, tail: rest.length } : { pieces: changed.value };
+/** Puts another sum in the place of the editor's. */
+export const replaceSum = (editor: Editor, pieces: Pieces): Editor =>
+  editor.pieces.length > 0 ? { pieces, hasDiscarded: true } : { pieces };
+
+/** If `edit` throws a CalcError, the editor stays as it is, with the cause as its note. */
+export function tryEdit(editor: Editor, edit: () => Editor): Editor {
+  const edited = attempt(edit);
+  return edited.ok ? edited.value : refuse(editor, edited.error);
+}
+
+export const refuse = (editor: Editor, cause: CalcError): Editor => ({ ...editor, note: describeError(cause) });
+
+function around(before: Pieces, rest: Pieces): Editor {
+  if (before.length + rest.length > MAX_LENGTH) throw tooLong();
+  return rest.length > 0 ? { pieces: before.concat(rest), tail: rest.length } : { pieces: before };
+}
+
+/** Rewrites what stands before the cursor. Throws a CalcError if the sum grows too long. */
+export function editAtCursor(editor: Editor, change: (before: Pieces, rest: Pieces) => Pieces): Editor {
+  const { pieces, hasDiscarded } = editor;
+  const rest = pieces.slice(cursorOf(editor));
+  return { ...around(change(pieces.slice(0, cursorOf(editor)), rest), rest), hasDiscarded };
+}
+
+/** The sum that a new value goes into. After = that is a fresh one. */
+export function readyForValue(editor: Editor): Editor {
+  const { pieces, tail, result, error, calls } = editor;
+  if (error) return replaceSum(editor, []);
+  return result ? EMPTY_EDITOR : calls ? { pieces: calls } : { pieces, tail };
+}
+
+/** Puts `value` in the place of the number or earlier result that the cursor touches, or else at the cursor. */
+function replaceNumber(editor: Editor, value: Pieces): Editor {
+  const { pieces } = editor;
+  const cursor = cursorOf(editor);
+  let [from, to] = [numberStart(pieces, cursor), numberEnd(pieces, cursor)];
+  if (isResult(pieces[cursor - 1])) [from, to] = [cursor - 1, cursor];
+  else if (from === to && isResult(pieces[cursor])) to++;
+
+  // An implied × is written out, so that no two numbers run together.
+  const before = pieces.slice(0, from).concat(completesValue(pieces[from - 1]) ? ['×'] : [], value);
+  const rest: Pieces = isNumeric(pieces[to]) ? ['×', ...pieces.slice(to)] : pieces.slice(to);
+  return { ...around(before, rest), hasDiscarded: editor.hasDiscarded || from < to };
+}
+
+/** The sum that `stroke` goes into. */
+function readyFor(editor: Editor, stroke: Stroke): Editor {
+  const { pieces, tail, result, error, calls } = editor;
+  if (result) return needsValue(stroke) || stroke === 'E' ? { pieces: piecesOf(result) } : EMPTY_EDITOR;
+
+  const isSign = stroke === '−' && !(calls && UNSIGNED_CALLS.has(lastOf(calls)));
+  if (needsValue(stroke) && !isSign) return error ? { pieces: closeBrackets(pieces) } : { pieces, tail };
+
+  const ready = readyForValue(editor);
+  const last = ready.pieces[cursorOf(ready) - 1];
+  // Digits carry on a short result. A long one has no last digit for them to follow, so they take its place.
+  return isResult(last) && isNumeric(stroke) && stroke !== 'E' ? replaceNumber(ready, strokesOf(last) ?? []) : ready;
+}
+
+function pressStroke(editor: Editor, stroke: Stroke): Editor {
+  const { pieces, result, calls } = editor;
+  if (result && stroke === ')') return editor;
+  if (isCall(stroke) && (result || calls))
+    return { ...around(enclose(result ? piecesOf(result) : pieces, stroke), []), calls: [...(calls ?? []), stroke] };
+  return editAtCursor(readyFor(editor, stroke), (before, rest) => addStroke(before, stroke, rest));
+}
+
+function finish({ pieces, tail = 0 }: Editor, settings: CalcSettings): Editor {
+  const settled = settle(pieces);
+  if (settled.length === 0) return { pieces, tail };
+  const kept = evaluatePieces(settled, (tree) => keep(tree, settings));
+  if (kept.ok) return { pieces: closeBrackets(settled), result: kept.value };
+  return { ...placeCursor({ pieces: settled }, tail > 0 ? pieces.length - tail : Infinity), error: kept.error };
 }
 
 export function pressKey(editor: Editor, key: Key, settings: CalcSettings): Editor {
   const { pieces, tail, result } = editor;
-  if (key === 'clear') return EMPTY_EDITOR;
-  if (key === 'backspace') return editAtCursor({ pieces, tail }, (before) => before.slice(0, -1));
-  if (key === '=') return finish(editor, settings);
-  if (result && key === ')') return editor;
-  return editAtCursor(editor, (before, rest) => append(result && isSuffix(key) ? [result] : before, key, rest));
+  if (key === 'clear') return replaceSum(editor, []);
+  if (key === 'backspace') return { pieces: pieces.filter((_, at) => at !== cursorOf(editor) - 1), tail };
+  if (key === '=') return result ? { pieces, result } : finish(editor, settings);
+  return tryEdit(editor, () => pressStroke(editor, key));
 }
 
-/** Puts the cursor after `count` pieces. After =, that opens the expression for editing again. */
+/** Puts the cursor after `count` pieces. After =, that opens the sum for editing again. */
 export function placeCursor({ pieces }: Editor, count: number): Editor {
   return { pieces, tail: pieces.length - Math.min(pieces.length, Math.max(0, count)) };
 }
 
 export const moveCursor = (editor: Editor, by: number) => placeCursor(editor, cursorOf(editor) + by);
 
-/** Puts an earlier result at the cursor. */
-export function insertResult(editor: Editor, result: ResultPiece): Editor {
-  return editAtCursor(editor, (before) => {
-    if (awaitsExponent(trailingNumber(before))) throw missingExponent(before.length);
-    return [...before, result];
-  });
+/** Puts an earlier result at the cursor, in the place of any number there. */
+export function insertResult(editor: Editor, result: KeptResult): Editor {
+  const ready = readyForValue(editor);
+  if (awaitsExponent(trailingNumber(ready.pieces.slice(0, cursorOf(ready))))) return refuse(editor, missingExponent(0));
+  return tryEdit(editor, () => replaceNumber(ready, piecesOf(result)));
 }
 
-/** The expression so far, without what dangles at the end. */
-export function treeSoFar(pieces: readonly Piece[]): Tree | undefined {
-  const tree = parsePieces(dropTrailing(pieces, (piece) => dangles(piece) || isOpening(piece)));
-  return tree.ok ? tree.value : undefined;
-}
-
-/** The value so far. It is quiet about errors. */
-export function preview(pieces: readonly Piece[], settings: CalcSettings): Shown | undefined {
-  const tree = treeSoFar(pieces);
-  const shown = tree && calculate(tree, settings);
-  return shown?.ok ? shown.value : undefined;
+/** What = gave, as it would be under these settings. */
+export function withSettings(editor: Editor, settings: CalcSettings): Editor {
+  const { pieces, result, error } = editor;
+  if ((result || error) && usesAngle(pieces)) return finish(editor, settings);
+  return result ? { pieces, result: withDecimals(result, settings.decimals) } : editor;
 }

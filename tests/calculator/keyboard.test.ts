@@ -9,13 +9,13 @@ import { calc, DEFAULTS } from './helpers';
 
 const KEYS = { '=': '=', '⌫': 'backspace' };
 
-function typeIn(text, decimalMark = '.') {
-  const options = { ...DEFAULTS, decimalMark };
+function typeIn(text, groupMark = ',') {
+  const options = { ...DEFAULTS, groupMark };
   const { editor } = [...text].reduce(
     (input, char) => (KEYS[char] ? applyKey(input, KEYS[char], options) : typeCharacter(input, char, options)),
     { editor: EMPTY_EDITOR },
   );
-  return editor.error?.cause ?? editor.result?.text;
+  return editor.error?.cause ?? editor.result?.text ?? (editor.note && 'unreadable');
 }
 
 test.each([
@@ -36,15 +36,29 @@ test.each([
   ['7=sqrt(4)=', '2'],
   ['7=sq⌫⌫+1=', '8'],
   ['5+*3=', '15'],
+  ['7=sqrt(-4+20)=', '4'],
+  ['2sin(+30)=', '1'],
+  ['2+3)*4=', '20'],
+  ['5/0=2+2=', '4'],
+  ['5/0=sqrt(4)=', '2'],
+  ['5/0=1,234=', '1234'],
+  ['5/0=⌫2=', '2.5'],
+  ['|3-7=|=', '4'],
   ['12 apples=', 'unreadable'],
-  ['sin 30=', 'unreadable'],
+  ['sin 30=', '0.5'],
+  ['sin 30/2=', 'unreadable'],
+  ['2 1/2+1 1/4=', '3.75'],
+  ['1 15/16*16=', '31'],
+  ['15% of 80=', '12'],
+  ['|3-7|*2=', '8'],
+  ['$1+2 eur=', 'unreadable'],
   ['2$3=', 'unreadable'],
   ['1.2.3=', 'unreadable'],
   ['2+q=⌫3=', '5'],
 ])('typing %s gives %s', (text, expected) => expect(typeIn(text)).toBe(expected));
 
 test('the locale decides 1,234 and 1.234', () => {
-  expect([typeIn('1,234=', ','), typeIn('1.234=', ',')]).toEqual(['1.234', '1234']);
+  expect(['1,234=', '1.234=', '1.375+0.125='].map((text) => typeIn(text, '.'))).toEqual(['1.234', '1234', '1.5']);
 });
 
 test('typed text gives what the same text gives in the terminal', () => {
