@@ -1,4 +1,4 @@
-import type { Band } from '@/lib/pay/types';
+import type { PayCycle } from '@/lib/pay/types';
 
 /** Each stands out on a light and on a dark card. */
 export const JOB_COLOURS = [
@@ -12,9 +12,10 @@ export const JOB_COLOURS = [
   { name: 'Red', colour: '#EF4444' },
 ] as const;
 
-export const BAND_NAMES: Record<Band, string> = {
-  base: 'Base',
-  night: 'Night',
-  weekend: 'Weekend',
-  overtime: 'Overtime',
-};
+export const PAY_CYCLES: { value: PayCycle['length']; label: string }[] = [
+  { value: 'week', label: 'Weekly' },
+  { value: 'twoWeeks', label: 'Every 2 weeks' },
+  { value: 'fourWeeks', label: 'Every 4 weeks' },
+  { value: 'halfMonth', label: 'Twice a month' },
+  { value: 'month', label: 'Monthly' },
+];

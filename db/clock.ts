@@ -5,35 +5,89 @@
 import { randomUUID } from 'expo-crypto';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { punched, type Punch } from '@/lib/pay/punch';
-import { wholeSecond } from '@/lib/pay/spans';
+import { canUndo, plansLeftBy, timesAfter, type ClockAction, type ClockOut } from '@/lib/pay/clock';
+import { deviceZone } from '@/lib/pay/device-zone';
+import { wholeSecond } from '@/lib/pay/intervals';
 import { refuse, type Instant, type Job, type Verdict } from '@/lib/pay/types';
 
 import { jobOfRow, type JobRow } from './jobs';
-import { deleteShift, saveShift } from './shift-changes';
-import { selectRunningShift } from './shifts';
+import { deleteShift, restoreShifts, saveShifts } from './shift-changes';
+import { selectRunningShift, selectShift } from './shifts';
+
+const ALREADY_RUNNING = refuse('A shift is already running for this job.');
 
 export async function clockIn(db: SQLiteDatabase, jobId: string, at: Date | Instant): Promise<Verdict> {
-  if (await selectRunningShift(db, jobId)) return refuse('A shift is already running for this job.');
+  if (await selectRunningShift(db, jobId)) return ALREADY_RUNNING;
   const start = wholeSecond(at);
-  const verdict = await saveShift(db, { id: randomUUID(), jobId, start, end: null, breaks: [], note: '' }, start);
-  if (verdict.ok) await db.runAsync('UPDATE jobs SET clockedAt = ? WHERE id = ?', [start, jobId]);
-  return verdict;
-}
-
-/** A shift that ends in the second in which it began has no length, and is dropped. */
-export async function punch(db: SQLiteDatabase, jobId: string, kind: Punch, at: Date | Instant): Promise<Verdict> {
-  const shift = await selectRunningShift(db, jobId);
-  if (!shift) return refuse('No shift is running for this job.');
-  const now = wholeSecond(at);
-  const result = punched(shift, kind, now);
-  if (!result.ok) return result;
-  if (result.times.end !== shift.start) return saveShift(db, { ...shift, ...result.times }, now);
-  await deleteShift(db, shift.id);
+  const entry = { id: randomUUID(), jobId, start, end: null, breaks: [], zone: deviceZone(), note: '' };
+  const saved = await saveShifts(db, [entry], start);
+  if (!saved.ok) return saved;
+  await db.runAsync('UPDATE jobs SET clockedAt = ? WHERE id = ?', [start, jobId]);
   return { ok: true };
 }
 
-export const clockOut = (db: SQLiteDatabase, jobId: string, at: Date | Instant) => punch(db, jobId, 'clockOut', at);
+/** A shift that ends in the second in which it began has no length, and is dropped. */
+export async function applyClockAction(
+  db: SQLiteDatabase,
+  jobId: string,
+  action: ClockAction,
+  when: Date | Instant,
+): Promise<Verdict> {
+  const running = await selectRunningShift(db, jobId);
+  if (!running) return refuse('No shift is running for this job.');
+  const at = wholeSecond(when);
+  const result = timesAfter(action, running, at);
+  if (!result.ok) return result;
+  if (result.times.end === running.start) {
+    await deleteShift(db, running.id);
+    return { ok: true };
+  }
+
+  const saved = await saveShifts(db, [{ ...running, ...result.times }], at);
+  if (!saved.ok) return saved;
+  if (action === 'clockOut') {
+    const record: ClockOut = { at, running, plans: saved.displaced.map((plan) => ({ ...plan, pay: null })) };
+    await db.runAsync('UPDATE jobs SET lastClockOut = ? WHERE id = ?', [JSON.stringify(record), jobId]);
+  }
+  return { ok: true };
+}
+
+export const clockOut = (db: SQLiteDatabase, jobId: string, at: Date | Instant) =>
+  applyClockAction(db, jobId, 'clockOut', at);
+
+export async function selectLastClockOut(db: SQLiteDatabase, jobId: string): Promise<ClockOut | undefined> {
+  const row = await db.getFirstAsync<{ json: string | null }>(
+    'SELECT lastClockOut AS json FROM jobs WHERE id = ?',
+    jobId,
+  );
+  return row?.json ? (JSON.parse(row.json) as ClockOut) : undefined;
+}
+
+/** The shift runs on as if it had never been stopped. */
+export async function undoClockOut(db: SQLiteDatabase, jobId: string, now: Instant): Promise<Verdict> {
+  const last = await selectLastClockOut(db, jobId);
+  if (!last || !canUndo(last, now)) return refuse('It is too late to undo this. Correct the shift’s times instead.');
+  if (await selectRunningShift(db, jobId)) return ALREADY_RUNNING;
+  await restoreShifts(db, [last.running, ...last.plans], now);
+  return { ok: true };
+}
+
+/** `correct` edits or deletes the shift. If that is the one last clocked out, plans get back the time that it gives up. */
+export async function correctShift(
+  db: SQLiteDatabase,
+  id: string,
+  now: Instant,
+  correct: () => Promise<Verdict | void>,
+): Promise<Verdict> {
+  const stored = await selectShift(db, id);
+  const last = stored && (await selectLastClockOut(db, stored.jobId));
+  const verdict = await correct();
+  if (verdict && !verdict.ok) return verdict;
+  // One at a time, as a plan whose time another shift has taken since is refused and stays away.
+  if (last?.running.id === id)
+    for (const plan of plansLeftBy(last, await selectShift(db, id))) await saveShifts(db, [plan], now);
+  return { ok: true };
+}
 
 export interface ClockJob extends Job {
   /** The start of its running shift. */

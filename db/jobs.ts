@@ -1,17 +1,17 @@
 /** The jobs table. Like the other pay files, it takes the open database, and its caller holds the transaction. */
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { rulesFromText, rulesToText, type RulesText } from '@/lib/pay/rules';
-import type { Job } from '@/lib/pay/types';
+import type { Job, PayCycle, RuleChange } from '@/lib/pay/types';
 
-export type JobRow = Omit<Job, 'rules'> & RulesText;
+export type JobRow = Record<keyof Job, string>;
 
-export const jobOfRow = (row: JobRow): Job => ({
-  id: row.id,
-  name: row.name,
-  colour: row.colour,
-  createdAt: row.createdAt,
-  rules: rulesFromText(row),
+export const jobOfRow = ({ id, name, colour, createdAt, history, cycle }: JobRow): Job => ({
+  id,
+  name,
+  colour,
+  createdAt,
+  history: JSON.parse(history) as RuleChange[],
+  cycle: JSON.parse(cycle) as PayCycle | null,
 });
 
 /** Oldest first. */
@@ -32,15 +32,13 @@ export async function selectLastUsedJob(db: SQLiteDatabase): Promise<Job | undef
   return row ? jobOfRow(row) : undefined;
 }
 
-export async function upsertJob(db: SQLiteDatabase, { id, name, colour, createdAt, rules }: Job): Promise<void> {
-  const row: JobRow = { id, name, colour, createdAt, ...rulesToText(rules) };
-  const columns = Object.keys(row);
-  await db.runAsync(
-    `INSERT INTO jobs (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `${column} = excluded.${column}`).join(', ')}`,
-    Object.values(row),
+export const upsertJob = (db: SQLiteDatabase, { id, name, colour, createdAt, history, cycle }: Job) =>
+  db.runAsync(
+    `INSERT INTO jobs (id, name, colour, createdAt, history, cycle) VALUES (?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, colour = excluded.colour,
+       history = excluded.history, cycle = excluded.cycle`,
+    [id, name, colour, createdAt, JSON.stringify(history), JSON.stringify(cycle)],
   );
-}
 
 export async function deleteJob(db: SQLiteDatabase, id: string): Promise<void> {
   await db.runAsync('DELETE FROM shifts WHERE jobId = ?', id);

@@ -1,78 +1,93 @@
 /**
- * Every change to shifts. Each checks the rules before it writes anything, and then reprices the days that it touched.
- * The caller holds the transaction.
+ * Every change to shifts: read those around it, let `lib/pay` decide, and write what differs. A refusal has written
+ * nothing. The caller holds the transaction.
  */
-import { maxTime, minTime } from 'date-fns/constants';
+import { maxTime } from 'date-fns/constants';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { checkOverlap, timeHeldBy } from '@/lib/pay/overlap';
-import { priceInOrder } from '@/lib/pay/price';
-import { daysOf, sameTimes } from '@/lib/pay/spans';
-import { refuse, type Instant, type Job, type Shift, type ShiftTimes, type Span, type Verdict } from '@/lib/pay/types';
+import { firstDifference } from '@/lib/pay/rule-history';
+import { effectOfHistory, repriced, surroundingsOf, withHistory, withShift } from '@/lib/pay/shift-changes';
+import { refuse, type Instant, type Job, type Shift, type ShiftEntry, type Verdict } from '@/lib/pay/types';
+import { anywhereOn } from '@/lib/pay/zones';
 
-import { selectJob } from './jobs';
-import {
-  deleteShiftRow,
-  selectEarlierThatDay,
-  selectRunningShift,
-  selectShift,
-  selectShiftsReaching,
-  updatePay,
-  updateRules,
-  upsertShift,
-} from './shifts';
+import { selectJob, upsertJob } from './jobs';
+import { deleteShiftRow, selectShift, selectShiftsAround, upsertShifts } from './shifts';
 
-async function reprice(db: SQLiteDatabase, jobId: string, days: Span): Promise<void> {
-  const touched = await selectShiftsReaching(db, jobId, days);
-  const first = touched[0];
-  if (!first) return;
-  // The first may have begun on an earlier day, where other shifts count towards its overtime.
-  const earlier = await selectEarlierThatDay(db, jobId, first.start);
-  for (const { id, pay } of priceInOrder([...earlier, ...touched]).slice(earlier.length)) await updatePay(db, id, pay);
+/** The shifts around each entry, and around the place where a shift with its id is now stored. */
+async function selectSurroundings(db: SQLiteDatabase, entries: readonly ShiftEntry[], now: Instant): Promise<Shift[]> {
+  const found = new Map<string, Shift>();
+  for (const entry of entries) {
+    const stored = await selectShift(db, entry.id);
+    for (const place of stored ? [entry, stored] : [entry])
+      for (const shift of await selectShiftsAround(db, place.jobId, surroundingsOf(place, now)))
+        found.set(shift.id, shift);
+  }
+  return [...found.values()];
 }
 
-export type ShiftEntry = Pick<Shift, 'id' | 'jobId' | 'note'> & ShiftTimes;
+async function replaceShifts(db: SQLiteDatabase, before: readonly Shift[], after: readonly Shift[]): Promise<void> {
+  const [stored, kept] = [new Set(before), new Map(after.map((shift) => [shift.id, shift]))];
+  const removed = before.filter(({ id }) => !kept.has(id));
+  const changed = repriced(before, after).filter((shift) => !stored.has(shift));
+  for (const { id } of removed) await deleteShiftRow(db, id);
+  await upsertShifts(db, changed);
+  const finished = [...before.filter((shift) => kept.get(shift.id) !== shift), ...changed].filter(
+    ({ end }) => end !== null,
+  );
+  for (const jobId of new Set(finished.map((shift) => shift.jobId)))
+    await db.runAsync('UPDATE jobs SET lastClockOut = NULL WHERE id = ?', jobId);
+}
 
-/**
- * Adds or replaces the shift with this id. It keeps its rules unless it is new to the job. With `opened`, the times that
- * an editor started from, it is refused if the stored shift has changed since.
- */
-export async function saveShift(
+/** Adds all of the entries or none, each in place of any shift with its id. `displaced` are the plans that gave way. */
+export async function saveShifts(
   db: SQLiteDatabase,
-  entry: ShiftEntry,
+  entries: readonly ShiftEntry[],
   now: Instant,
-  opened?: ShiftTimes,
-): Promise<Verdict> {
-  const job = await selectJob(db, entry.jobId);
-  if (!job) return refuse('This job has been deleted.');
-  const before = await selectShift(db, entry.id);
-  if (before?.jobId === job.id && sameTimes(before, entry)) {
-    await upsertShift(db, { ...before, note: entry.note });
-    return { ok: true };
+): Promise<Verdict<{ displaced: Shift[] }>> {
+  const before = await selectSurroundings(db, entries, now);
+  let shifts = before;
+  for (const entry of entries) {
+    const job = await selectJob(db, entry.jobId);
+    const verdict = job ? withShift(shifts, entry, job, now) : refuse('This job has been deleted.');
+    if (!verdict.ok) return verdict;
+    shifts = verdict.shifts;
   }
-  if (opened && !(before && sameTimes(before, opened)))
-    return refuse('This shift was changed while you were editing it. Go back and open it again.');
+  await replaceShifts(db, before, shifts);
+  const displaced = before.filter((shift) => !shifts.includes(shift) && entries.every(({ id }) => id !== shift.id));
+  return { ok: true, displaced };
+}
 
-  const finished = await selectShiftsReaching(db, job.id, timeHeldBy(entry, now));
-  const running = await selectRunningShift(db, job.id);
-  const others = [...finished, ...(running ? [running] : [])].filter(({ id }) => id !== entry.id);
-  const verdict = checkOverlap(entry, others, now);
-  if (!verdict.ok) return verdict;
-
-  await upsertShift(db, { ...entry, rules: before?.jobId === job.id ? before.rules : job.rules, pay: null });
-  for (const shift of [before, entry]) if (shift && shift.end !== null) await reprice(db, shift.jobId, daysOf(shift));
-  return { ok: true };
+/** Puts back shifts as they were before the last change to their job. */
+export async function restoreShifts(db: SQLiteDatabase, shifts: readonly Shift[], now: Instant): Promise<void> {
+  const before = await selectSurroundings(db, shifts, now);
+  const others = before.filter((stored) => shifts.every(({ id }) => id !== stored.id));
+  await replaceShifts(db, before, [...others, ...shifts]);
 }
 
 export async function deleteShift(db: SQLiteDatabase, id: string): Promise<void> {
   const shift = await selectShift(db, id);
-  if (!shift) return;
-  await deleteShiftRow(db, id);
-  await reprice(db, shift.jobId, daysOf(shift));
+  const before = shift ? await selectShiftsAround(db, shift.jobId, surroundingsOf(shift)) : [];
+  const others = before.filter((other) => other.id !== id);
+  await replaceShifts(db, before, others);
 }
 
-/** Gives all of a job's shifts, a running one included, the job's present rules. */
-export async function applyRulesToShifts(db: SQLiteDatabase, job: Job): Promise<void> {
-  await updateRules(db, job.id, job.rules);
-  await reprice(db, job.id, { start: minTime, end: maxTime });
+/** The stored history of an edited job, and the shifts from just before the first day on which the two differ. */
+async function selectReached(db: SQLiteDatabase, job: Job) {
+  const { history } = (await selectJob(db, job.id)) ?? job;
+  const day = firstDifference(history, job.history);
+  if (!day) return { history, shifts: [] };
+  const { start } = surroundingsOf(anywhereOn(day, day));
+  return { history, shifts: await selectShiftsAround(db, job.id, { start, end: maxTime }) };
+}
+
+/** What saving the job would do to its shifts. */
+export async function selectRuleEffect(db: SQLiteDatabase, job: Job, now: Instant) {
+  const { history, shifts } = await selectReached(db, job);
+  return effectOfHistory(shifts, history, job.history, now);
+}
+
+export async function saveJob(db: SQLiteDatabase, job: Job): Promise<void> {
+  const { history, shifts } = await selectReached(db, job);
+  await upsertJob(db, job);
+  await replaceShifts(db, shifts, withHistory(shifts, history, job.history));
 }

@@ -1,21 +1,15 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import type { Running, Timesheet } from '@/lib/pay/timesheet';
-import type { Span } from '@/lib/pay/types';
+import type { Period } from '@/lib/pay/period';
+import { surroundingsOf } from '@/lib/pay/shift-changes';
+import type { Timesheet } from '@/lib/pay/timesheet';
+import type { Job } from '@/lib/pay/types';
+import { anywhereOn } from '@/lib/pay/zones';
 
-import { selectJobs } from './jobs';
-import { selectEarlierThatDay, selectRunningShifts, selectShiftsStartingIn } from './shifts';
+import { selectShiftsAround } from './shifts';
 
-export async function selectRunning(db: SQLiteDatabase): Promise<Running[]> {
-  const running: Running[] = [];
-  for (const shift of await selectRunningShifts(db))
-    running.push({ shift, earlier: await selectEarlierThatDay(db, shift.jobId, shift.start) });
-  return running;
-}
-
-export const selectTimesheet = async (db: SQLiteDatabase, period: Span): Promise<Timesheet> => ({
+export const selectTimesheet = async (db: SQLiteDatabase, job: Job, period: Period): Promise<Timesheet> => ({
+  job,
   period,
-  jobs: await selectJobs(db),
-  finished: await selectShiftsStartingIn(db, period),
-  running: await selectRunning(db),
+  shifts: await selectShiftsAround(db, job.id, surroundingsOf(anywhereOn(period.first, period.last))),
 });

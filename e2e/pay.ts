@@ -6,6 +6,8 @@ export const field = (page, label) => page.getByLabel(label, { exact: true }).la
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 export const figure = (page) => page.getByTestId('figure').filter({ visible: true });
 export const shifts = (page) => page.getByTestId('shift').filter({ visible: true });
+export const payslips = (page) => page.getByTestId('payslip').filter({ visible: true });
+export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 /** Berlin time in March 2025. The clock stands still, and timers still run. */
 export const setClock = (page, time) => page.clock.setFixedTime(`2025-03-${time.replace(' ', 'T')}+01:00`);
@@ -24,7 +26,7 @@ export async function addJob(page, values = {}) {
   await tap(page, 'Add job');
   await fill(page, { Name: 'Ward', 'Base hourly rate': '10', 'Night multiplier': '1.5', ...values });
   await tap(page, 'Save');
-  await expect(button(page, 'Shifts')).toBeVisible();
+  await expect(page.getByRole('group', { name: values.Name ?? 'Ward' })).toBeVisible();
 }
 
 /** Starts on Shifts, and ends in the editor. */

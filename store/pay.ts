@@ -1,12 +1,15 @@
 /** Pay data stays in the database. Screens read what they show, and read again when this store says so. */
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { clockIn, punch } from '@/db/clock';
+import { applyClockAction, clockIn, correctShift, undoClockOut } from '@/db/clock';
 import { inTransaction } from '@/db/database';
-import { deleteJob, upsertJob } from '@/db/jobs';
-import { applyRulesToShifts, deleteShift, saveShift, type ShiftEntry } from '@/db/shift-changes';
-import type { Punch } from '@/lib/pay/punch';
-import { refuse, type Job, type ShiftTimes, type Verdict } from '@/lib/pay/types';
+import { deleteJob, selectJobs } from '@/db/jobs';
+import { deleteShift, saveJob, saveShifts } from '@/db/shift-changes';
+import { selectShift } from '@/db/shifts';
+import { stopsTheClock, type ClockAction } from '@/lib/pay/clock';
+import { sameTimes } from '@/lib/pay/intervals';
+import { nameProblem, namesTakenFor } from '@/lib/pay/job-name';
+import { refuse, type Job, type ShiftEntry, type Verdict } from '@/lib/pay/types';
 
 import { createStore } from './create-store';
 import { hasPremium } from './premium';
@@ -32,23 +35,32 @@ async function change(isAllowed: boolean, job: (db: SQLiteDatabase) => Promise<V
   return verdict;
 }
 
-export const storeJob = (job: Job, appliesToShifts: boolean) =>
+/** Its shifts take whatever differs in its history from the stored one. */
+export const storeJob = (job: Job) =>
   change(hasPremium(), async (db) => {
-    await upsertJob(db, job);
-    if (appliesToShifts) await applyRulesToShifts(db, job);
+    const problem = nameProblem(job.name, namesTakenFor(job.id, await selectJobs(db)));
+    return problem ? refuse(`${problem}.`) : saveJob(db, job);
   });
 
 export const removeJob = (id: string) => change(hasPremium(), (db) => deleteJob(db, id));
 
-/** `opened` is the stored shift that the editor started from. Without premium, a running one can still be ended. */
-export const storeShift = (entry: ShiftEntry, opened?: ShiftTimes) =>
-  change(hasPremium() || (opened?.end === null && entry.end !== null), (db) =>
-    saveShift(db, entry, Date.now(), opened),
-  );
+/** Stores the entry with all of its `copies`, or nothing. `opened` is the stored shift that the editor started from. */
+export const storeShift = (entry: ShiftEntry, opened?: ShiftEntry, copies: readonly ShiftEntry[] = []) =>
+  change(hasPremium() || (!!opened && stopsTheClock(opened, entry) && copies.length === 0), async (db) => {
+    const stored = await selectShift(db, entry.id);
+    if (opened && !(stored && sameTimes(stored, opened)))
+      return refuse('This shift was changed while you were editing it. Go back and open it again.');
+    const now = Date.now();
+    return correctShift(db, entry.id, now, () => saveShifts(db, [entry, ...copies], now));
+  });
 
-export const removeShift = (id: string) => change(hasPremium(), (db) => deleteShift(db, id));
+export const removeShift = (id: string) =>
+  change(hasPremium(), (db) => correctShift(db, id, Date.now(), () => deleteShift(db, id)));
 
 export const startShift = (jobId: string, at = Date.now()) => change(hasPremium(), (db) => clockIn(db, jobId, at));
 
-export const punchShift = (jobId: string, kind: Punch, at = Date.now()) =>
-  change(hasPremium() || kind !== 'startBreak', (db) => punch(db, jobId, kind, at));
+export const pressClock = (jobId: string, action: ClockAction, at = Date.now()) =>
+  change(hasPremium() || action !== 'startBreak', (db) => applyClockAction(db, jobId, action, at));
+
+/** Clocking out needs no premium, so neither does taking it back. */
+export const resumeShift = (jobId: string, at = Date.now()) => change(true, (db) => undoClockOut(db, jobId, at));

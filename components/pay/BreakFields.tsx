@@ -1,26 +1,32 @@
-import { Button } from '@/components/Button';
-import { Panel } from '@/components/Panel';
-import { IconButton } from '@/components/IconButton';
-import { IconRow } from '@/components/IconRow';
-import { Txt } from '@/components/Txt';
-import { usePalette } from '@/components/use-look';
-import { newBreakFor, type ShiftErrors, type ShiftForm, type SpanForm } from '@/lib/pay/shift-form';
+import { IconRow } from '@/components/content/IconRow';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { usePalette } from '@/components/hooks/use-look';
+import { editedBreak, newBreakFor } from '@/lib/pay/shift-form';
+import type { IntervalForm, ShiftForm, ShiftReading } from '@/lib/pay/shift-reading';
+import type { Instant, ShiftTimes } from '@/lib/pay/types';
 
-import { SpanFields } from './SpanFields';
+import { IntervalFields } from './IntervalFields';
 
 interface Props {
   shift: ShiftForm;
-  errors: ShiftErrors['breaks'];
+  reading: ShiftReading;
+  /** Its open break can be ended even if nothing else is `editable`. */
+  stored?: ShiftTimes;
+  now: Instant;
   editable: boolean;
-  onChange: (breaks: SpanForm[]) => void;
+  onChange: (breaks: IntervalForm[]) => void;
 }
 
-export function BreakFields({ shift, errors, editable, onChange }: Props) {
+export function BreakFields({ shift, reading, stored, now, editable, onChange }: Props) {
   const palette = usePalette();
   const { breaks } = shift;
   return (
     <>
-      {breaks.map((pause, index) => {
+      {reading.breaks.map((read, index) => {
+        const pause = breaks[index] as IntervalForm;
         const name = `Break ${index + 1}`;
         const hint = pause.end === null ? 'Unpaid, and lasts until the shift ends' : 'Unpaid';
         return (
@@ -35,15 +41,17 @@ export function BreakFields({ shift, errors, editable, onChange }: Props) {
                 />
               )}
             </IconRow>
-            <SpanFields
+            <IntervalFields
               {...{ name, shift }}
-              span={pause}
-              editable={{ start: editable, end: editable }}
-              onChange={(change) => onChange(breaks.map((one) => (one === pause ? { ...one, ...change } : one)))}
+              interval={pause}
+              reading={read}
+              now={Math.min(now, reading.end?.at ?? now)}
+              editable={{ start: editable, end: editable || stored?.breaks[index]?.end === null }}
+              onChange={(change) => onChange(breaks.map((one) => (one === pause ? editedBreak(one, change) : one)))}
             />
-            {!!errors?.[index] && (
+            {!!read.problem && (
               <Txt role="alert" kind="hint" tone="error">
-                {errors[index]}
+                {read.problem}
               </Txt>
             )}
           </Panel>
@@ -54,7 +62,7 @@ export function BreakFields({ shift, errors, editable, onChange }: Props) {
           kind="soft"
           icon="cafe-outline"
           label="Add break"
-          onPress={() => onChange([...breaks, newBreakFor(shift, Date.now())])}
+          onPress={() => onChange([...breaks, newBreakFor(shift, now)])}
         />
       )}
     </>

@@ -1,28 +1,35 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Txt } from '@/components/Txt';
 import { JOB_COLOURS } from '@/constants/pay';
-import { blankJobForm, jobFormOf, readJobForm } from '@/lib/pay/job-form';
-import { sameRules } from '@/lib/pay/rules';
-import type { Job } from '@/lib/pay/types';
+import { jobFormOf, readJobForm, typedRules } from '@/lib/pay/job-form';
+import { namesTakenFor } from '@/lib/pay/job-name';
+import { usualCycle } from '@/lib/pay/period';
+import { changedFields, editedFields, hasFields, rulesOn, THE_BEGINNING } from '@/lib/pay/rule-history';
+import { UNSET_RULES, type PayRules } from '@/lib/pay/rules';
+import type { Day, Job, RuleChange } from '@/lib/pay/types';
+import { countOfShifts } from '@/lib/pay/wording';
+import { deviceWeekStart } from '@/services/calendar';
 import { deviceCurrency, deviceNumberStyle } from '@/services/locale';
 import { removeJob, storeJob } from '@/store/pay';
 import { usePremium } from '@/store/premium';
 
-import { CORRECT_FIELDS, EditorFooter } from './EditorFooter';
+import { EditorPage } from './EditorPage';
 import { JobFields } from './JobFields';
-import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { RuleChangeDialog } from './RuleChangeDialog';
+import { RuleChanges } from './RuleChanges';
 import { useEditor } from './use-editor';
+import { useToday } from './use-clock';
 
-const { decimalMark } = deviceNumberStyle;
+const { decimalMark, groupMark } = deviceNumberStyle;
 
-/** In the currency of the newest job, and in a colour that no job has. */
-function formForNewJob(jobs: Job[]) {
-  const { colour } = JOB_COLOURS.find((one) => jobs.every((job) => job.colour !== one.colour)) ?? JOB_COLOURS[0];
-  return blankJobForm(jobs[jobs.length - 1]?.rules.currency ?? deviceCurrency, colour);
+/** A stored job opens with today's rules. A new one takes the newest job's currency, and a colour that no job has. */
+function firstForm(job: Job | undefined, jobs: Job[], today: Day) {
+  const cycle = job?.cycle ?? usualCycle('week', today, deviceWeekStart);
+  if (job) return jobFormOf({ ...job, cycle, rules: rulesOn(job.history, today) }, decimalMark);
+  const { colour } = JOB_COLOURS.find((one) => jobs.every((other) => other.colour !== one.colour)) ?? JOB_COLOURS[0];
+  const currency = rulesOn(jobs[jobs.length - 1]?.history ?? [], today).currency || deviceCurrency;
+  return jobFormOf({ name: '', colour, cycle, rules: { ...UNSET_RULES, currency } }, decimalMark);
 }
 
 interface Props {
@@ -34,54 +41,60 @@ interface Props {
 
 export function JobEditor({ job, jobs, shiftCount }: Props) {
   const premium = usePremium();
-  const [form, setForm] = useState(() => (job ? jobFormOf(job, decimalMark) : formForNewJob(jobs)));
+  const today = useToday();
+  // The form shows the rules of this day, even if midnight passes while it is open.
+  const [openedOn] = useState(today);
+  const [form, setForm] = useState(() => firstForm(job, jobs, openedOn));
+  const [history, setHistory] = useState(job?.history ?? []);
   const [hasTried, setTried] = useState(false);
-  const [changed, setChanged] = useState<Job>();
-  const { finish, refuseWith, refusal, discardDialog } = useEditor(form);
-  const read = readJobForm(form, decimalMark);
-  const shifts = shiftCount === 1 ? '1 shift' : `${shiftCount} shifts`;
+  const [undated, setUndated] = useState<{ job: Job; fields: Partial<PayRules> }>();
+  const { finish, refuseWith, refusal, discardDialog } = useEditor([form, history]);
+  const read = readJobForm(form, groupMark, namesTakenFor(job?.id, jobs));
 
-  function store(edited: Job, appliesToShifts: boolean) {
-    setChanged(undefined);
-    void finish(() => storeJob(edited, appliesToShifts));
+  function store(edited: Job) {
+    setUndated(undefined);
+    void finish(() => storeJob(edited));
   }
 
   function save() {
     setTried(true);
-    if (!read.ok) return refuseWith(CORRECT_FIELDS);
-    const edited = { ...(job ?? { id: randomUUID(), createdAt: new Date().toISOString() }), ...read.job };
-    if (job && shiftCount > 0 && !sameRules(job.rules, edited.rules)) setChanged(edited);
-    else store(edited, false);
+    if (!read.ok) return refuseWith(`Not saved. ${read.summary}.`);
+    const { rules, ...details } = read.job;
+    if (!job) {
+      const createdAt = new Date().toISOString();
+      return store({ id: randomUUID(), createdAt, ...details, history: [{ from: THE_BEGINNING, rules }] });
+    }
+    const edited = { ...job, ...details, history };
+    const fields = editedFields(rulesOn(history, openedOn), rules);
+    if (hasFields(fields) || history !== job.history) setUndated({ job: edited, fields });
+    else store(edited);
+  }
+
+  function removeChange(change: RuleChange) {
+    const rest = history.filter((other) => other !== change);
+    const restored = changedFields(rulesOn(history, openedOn), rulesOn(rest, openedOn));
+    setHistory(rest);
+    setForm({ ...form, ...typedRules(restored, decimalMark) });
   }
 
   const removal = job && {
     label: 'Delete job',
     question: `Delete “${job.name}”?`,
-    detail: `${shiftCount > 0 ? `Its ${shifts} will be deleted too. ` : ''}This cannot be undone.`,
+    detail: `${shiftCount > 0 ? `Its ${countOfShifts(shiftCount)} will be deleted too. ` : ''}This cannot be undone.`,
     onConfirm: () => finish(() => removeJob(job.id)),
   };
 
   return (
-    <>
-      <ReadOnlyNotice />
+    <EditorPage refusal={refusal} {...(premium && { onSave: save, removal })}>
       <JobFields
-        form={form}
+        {...{ form, today }}
         errors={hasTried && !read.ok ? read.errors : {}}
         disabled={!premium}
         onChange={(change) => setForm((before) => ({ ...before, ...change }))}
       />
-      {premium && <EditorFooter refusal={refusal} onSave={save} removal={removal} />}
-      {changed && (
-        <Dialog title="Which shifts take the new rules?" onClose={() => setChanged(undefined)}>
-          <Txt tone="textSoft">
-            This job has {shifts} priced with earlier rules. Reprice only if those rules were a mistake.
-          </Txt>
-          <Button label="Only new shifts" onPress={() => store(changed, false)} />
-          <Button kind="soft" label="Existing shifts too" onPress={() => store(changed, true)} />
-          <Button kind="soft" label="Cancel" onPress={() => setChanged(undefined)} />
-        </Dialog>
-      )}
+      <RuleChanges history={history} onRemove={premium ? removeChange : undefined} />
+      {undated && <RuleChangeDialog {...undated} today={today} onApply={store} onClose={() => setUndated(undefined)} />}
       {discardDialog}
-    </>
+    </EditorPage>
   );
 }

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { BlankSlate } from '@/components/BlankSlate';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { readJobCards } from '@/store/pay-reads';
 import { usePremium } from '@/store/premium';
-import { showShiftsAround } from '@/store/shifts-view';
 
 import { JobCard } from './JobCard';
+import { openShifts } from './links';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { Unread } from './Unread';
-import { useTimesheet } from './use-timesheet';
+import { useToday } from './use-clock';
+import { usePayData } from './use-pay-data';
 
 const addJob = <Button icon="add-outline" label="Add job" onPress={() => router.navigate('/tools/pay/job')} />;
 
@@ -25,29 +28,20 @@ export function NoJobs() {
   );
 }
 
-function openShifts() {
-  showShiftsAround(null);
-  router.navigate('/tools/pay/shifts');
-}
-
 export function JobList() {
   const premium = usePremium();
-  const { sheet, retry, totals } = useTimesheet('week', null);
-  if (!sheet) return <Unread retry={retry} />;
-  if (sheet.jobs.length === 0) return <NoJobs />;
+  const today = useToday();
+  const { latest: cards, retry } = usePayData(useCallback(() => readJobCards(today), [today]));
+  if (!cards) return <Unread retry={retry} />;
+  if (cards.length === 0) return <NoJobs />;
   return (
     <>
       <ReadOnlyNotice />
-      {sheet.jobs.map((job) => (
-        <JobCard
-          key={job.id}
-          job={job}
-          totals={totals.filter(({ jobId }) => jobId === job.id)}
-          running={sheet.running.find(({ shift }) => shift.jobId === job.id)?.shift}
-        />
+      {cards.map((sheets) => (
+        <JobCard key={sheets.week.job.id} {...sheets} />
       ))}
       <ButtonRow>
-        <Button kind="soft" icon="calendar-outline" label="Shifts" onPress={openShifts} />
+        <Button kind="soft" icon="calendar-outline" label="Shifts" onPress={() => openShifts()} />
         {premium && addJob}
       </ButtonRow>
     </>

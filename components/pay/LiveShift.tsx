@@ -1,59 +1,72 @@
-import { useRef, useState } from 'react';
-
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { IconRow } from '@/components/IconRow';
-import { Notice } from '@/components/Notice';
-import { AnswerPanel } from '@/components/AnswerPanel';
-import { openBreakOf } from '@/lib/pay/spans';
-import type { Running } from '@/lib/pay/timesheet';
+import { AnswerPanel } from '@/components/content/AnswerPanel';
+import { IconRow } from '@/components/content/IconRow';
+import { Notice } from '@/components/content/Notice';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { useOneJob } from '@/components/controls/Tap';
+import { canUndo, type ClockOut } from '@/lib/pay/clock';
+import { deviceDay } from '@/lib/pay/days';
+import { openBreakOf } from '@/lib/pay/intervals';
+import { besideTheClock } from '@/lib/pay/plans';
+import { rulesOn } from '@/lib/pay/rule-history';
 import type { Job, Shift, Verdict } from '@/lib/pay/types';
-import { describeDay, describeTimes } from '@/lib/pay/wording';
+import { describeShift } from '@/lib/pay/wording';
 import { deviceHourCycle } from '@/services/calendar';
 import { feelSuccess } from '@/services/haptics';
-import { punchShift, startShift } from '@/store/pay';
+import { pressClock, resumeShift, startShift } from '@/store/pay';
 import { usePremium } from '@/store/premium';
 
+import { openShift } from './links';
 import { LiveFigures } from './LiveFigures';
 import { PayCard } from './PayCard';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
-import { openShift } from './ShiftRow';
+import { useClock } from './use-clock';
 import { usePayFigures } from './use-pay-figures';
+import { useRefusal } from './use-refusal';
 
-/** A tap swaps the buttons under the finger, so they rest for longer than a double tap takes. */
-const REST_MS = 600;
+interface Props {
+  job: Job;
+  running?: Shift;
+  /** The running shift and those around it. */
+  nearby: Shift[];
+  last?: Shift;
+  clockOut?: ClockOut;
+}
 
-export function LiveShift({ job, running, last }: { job: Job; running?: Running; last?: Shift }) {
+export function LiveShift({ job, running, nearby, last, clockOut }: Props) {
   const premium = usePremium();
   const figures = usePayFigures();
-  const [isResting, setResting] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
-  const isBusy = useRef(false);
+  const now = useClock(!!running);
+  const [refusal, refuseWith] = useRefusal(nearby);
+  const [run] = useOneJob();
 
-  async function run(change: () => Promise<Verdict>) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    setResting(true);
-    const verdict = await change();
-    if (verdict.ok) feelSuccess();
-    setRefusal(verdict.ok ? undefined : verdict.message);
-    setTimeout(() => {
-      isBusy.current = false;
-      setResting(false);
-    }, REST_MS);
-  }
+  const press = (change: () => Promise<Verdict>) => () =>
+    run(async () => {
+      const verdict = await change();
+      if (verdict.ok) feelSuccess();
+      else refuseWith(verdict.message);
+    });
 
-  const isOnBreak = running && openBreakOf(running.shift);
-  const { rules } = running?.shift ?? job;
+  const isOnBreak = running && openBreakOf(running);
+  const undoable = !running && clockOut && canUndo(clockOut, now) ? clockOut : undefined;
+  const standing = besideTheClock(nearby, now);
+  const displaced = undoable?.plans ?? nearby.filter((shift) => !standing.includes(shift));
+  const correctable = running ?? (premium ? last : undefined);
+
   return (
     <>
-      <IconRow icon="briefcase-outline" color={job.colour} name={job.name} hint={figures.hourly(rules)} />
+      <IconRow
+        icon="briefcase-outline"
+        color={job.colour}
+        name={job.name}
+        hint={figures.hourly(running?.rules ?? rulesOn(job.history, deviceDay(now)))}
+      />
       {running ? (
-        <LiveFigures {...running} />
+        <LiveFigures shift={running} others={standing} now={now} />
       ) : last?.pay ? (
         <PayCard
           caption="Last shift"
-          sentence={`${describeDay(last.start)}, ${describeTimes(last, deviceHourCycle)}`}
+          sentence={describeShift(last, deviceHourCycle)}
           pay={last.pay}
           currency={last.rules.currency}
         />
@@ -61,43 +74,38 @@ export function LiveShift({ job, running, last }: { job: Job; running?: Running;
         <AnswerPanel caption="Not clocked in" sentence="Clock in to see your earnings grow by the second." />
       )}
       {!!refusal && <Notice text={refusal} />}
-      {running ? (
-        <>
-          <ButtonRow>
-            {(premium || isOnBreak) && (
-              <Button
-                kind="soft"
-                icon="cafe-outline"
-                label={isOnBreak ? 'End break' : 'Start break'}
-                disabled={isResting}
-                onPress={() => run(() => punchShift(job.id, isOnBreak ? 'endBreak' : 'startBreak'))}
-              />
-            )}
+      {running && (
+        <ButtonRow>
+          {(premium || isOnBreak) && (
             <Button
-              icon="stop-outline"
-              label="Clock out"
-              disabled={isResting}
-              onPress={() => run(() => punchShift(job.id, 'clockOut'))}
+              kind="soft"
+              icon="cafe-outline"
+              label={isOnBreak ? 'End break' : 'Start break'}
+              onPress={press(() => pressClock(job.id, isOnBreak ? 'endBreak' : 'startBreak'))}
             />
-          </ButtonRow>
-          <Button
-            kind="soft"
-            icon="create-outline"
-            label="Correct times"
-            disabled={isResting}
-            onPress={() => openShift(running.shift.id)}
-          />
-        </>
-      ) : (
-        premium && (
-          <Button
-            icon="play-outline"
-            label="Clock in"
-            disabled={isResting}
-            onPress={() => run(() => startShift(job.id))}
-          />
-        )
+          )}
+          <Button icon="stop-outline" label="Clock out" onPress={press(() => pressClock(job.id, 'clockOut'))} />
+        </ButtonRow>
       )}
+      {!running && premium && <Button icon="play-outline" label="Clock in" onPress={press(() => startShift(job.id))} />}
+      {undoable && (
+        <Button
+          kind="soft"
+          icon="arrow-undo-outline"
+          label="Undo clock out"
+          onPress={press(() => resumeShift(job.id))}
+        />
+      )}
+      {correctable && (
+        <Button kind="soft" icon="create-outline" label="Correct times" onPress={() => openShift(correctable.id)} />
+      )}
+      {displaced.map((plan) => (
+        <Notice
+          key={plan.id}
+          kind="info"
+          text={`The plan for ${describeShift(plan, deviceHourCycle)} gives way to the clocked shift.`}
+        />
+      ))}
       <ReadOnlyNotice />
     </>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { BlankSlate } from '@/components/BlankSlate';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Button } from '@/components/controls/Button';
 
 /** For a link to a job or shift that is not stored. */
 export function Missing({ what }: { what: 'job' | 'shift' }) {

@@ -1,4 +1,4 @@
-import { AnswerPanel, AnswerLine } from '@/components/AnswerPanel';
+import { AnswerPanel, AnswerLine } from '@/components/content/AnswerPanel';
 import type { Pay } from '@/lib/pay/types';
 import { describeLength } from '@/lib/pay/wording';
 

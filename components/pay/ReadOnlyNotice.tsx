@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/content/Notice';
 import { usePremium } from '@/store/premium';
 
 export function ReadOnlyNotice() {

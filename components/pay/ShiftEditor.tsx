@@ -1,61 +1,80 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Panel } from '@/components/Panel';
-import { TextField } from '@/components/TextField';
-import { PickerField } from '@/components/PickerField';
-import { useNow } from '@/components/use-now';
-import {
-  blankShiftForm,
-  endDateOf,
-  noteProblem,
-  readShiftForm,
-  shiftFormOf,
-  type ShiftForm,
-} from '@/lib/pay/shift-form';
-import type { Job, Shift } from '@/lib/pay/types';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { PickerField } from '@/components/fields/PickerField';
+import { TextField } from '@/components/fields/TextField';
+import { deviceZone } from '@/lib/pay/device-zone';
+import { newShiftForm, noteProblem, readCopies, shiftFormOf } from '@/lib/pay/shift-form';
+import { readShiftForm, type ShiftForm } from '@/lib/pay/shift-reading';
+import type { Day, Job, Shift } from '@/lib/pay/types';
+import { countOfShifts, describeZone } from '@/lib/pay/wording';
 import { removeShift, storeShift } from '@/store/pay';
 import { usePremium } from '@/store/premium';
-import { showShiftsAround } from '@/store/shifts-view';
+import { showShifts } from '@/store/shifts-view';
 
 import { BreakFields } from './BreakFields';
-import { CORRECT_FIELDS, EditorFooter } from './EditorFooter';
-import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { DayPicker } from './DayPicker';
+import { EditorPage } from './EditorPage';
+import { IntervalFields } from './IntervalFields';
 import { ShiftPreview } from './ShiftPreview';
-import { SpanFields } from './SpanFields';
 import { useEditor } from './use-editor';
+import { useClock } from './use-clock';
 
 interface Props {
-  /** Undefined for a new one, which starts out on `date` and with `firstJob`. */
+  /** Undefined for a new one, which starts out on `date`, in `firstJob`, like that job's shift in `lastAdded`. */
   shift?: Shift;
   date?: string;
   firstJob: Job;
+  lastAdded: Shift[];
   jobs: Job[];
 }
 
-export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
+export function ShiftEditor({ shift, date, firstJob, lastAdded, jobs }: Props) {
   const premium = usePremium();
-  const now = useNow(shift?.end === null ? 1000 : 60_000).getTime();
-  const [form, setForm] = useState(() => (shift ? shiftFormOf(shift) : blankShiftForm(date, now)));
+  const now = useClock(shift?.end === null);
+  const usualForm = (id: string, day?: string) =>
+    newShiftForm(
+      day,
+      deviceZone(),
+      now,
+      lastAdded.find((last) => last.jobId === id),
+    );
+  const [form, setForm] = useState(() => (shift ? shiftFormOf(shift) : usualForm(firstJob.id, date)));
   const [jobId, setJobId] = useState(shift?.jobId ?? firstJob.id);
   const [note, setNote] = useState(shift?.note ?? '');
-  const { finish, refuseWith, refusal, discardDialog } = useEditor([form, jobId, note]);
+  const [ticked, setTicked] = useState<Day[]>();
+  const copyDays = ticked?.filter((day) => day !== form.date) ?? [];
+  const { finish, refuseWith, refusal, discardDialog } = useEditor([form, jobId, note, copyDays]);
 
   const change = (fields: Partial<ShiftForm>) => setForm((before) => ({ ...before, ...fields }));
-  const read = readShiftForm(form, now);
-  const errors = read.ok ? {} : read.errors;
+  const reading = readShiftForm(form, now);
+  const { times } = reading;
+  const { end } = form;
   const job = jobs.find(({ id }) => id === jobId) ?? firstJob;
-  const canEnd = premium || shift?.end === null;
+  const canEnd = premium || form.isRunning;
+  const zoneName = describeZone(reading.start.at ?? now, form.zone);
+
+  /** Times that a new shift took from one job, and that nobody has touched, give way to the other job's. */
+  function changeJob(id: string) {
+    if (!shift && JSON.stringify(form) === JSON.stringify(usualForm(jobId, form.date)))
+      setForm(usualForm(id, form.date));
+    setJobId(id);
+  }
 
   function save() {
-    if (!read.ok || noteProblem(note)) return refuseWith(CORRECT_FIELDS);
+    if (!times || noteProblem(note)) return refuseWith(`Not saved. ${reading.problem ?? 'The note is too long'}.`);
+    const read = readCopies(form, copyDays, now);
+    if (!read.ok) return refuseWith(read.message);
+    const entry = { ...times, id: shift?.id ?? randomUUID(), jobId, note: note.trim() };
+    const copies = read.copies.map((copy) => ({ ...copy, id: randomUUID(), jobId, note: '' }));
     void finish(async () => {
-      const verdict = await storeShift(
-        { ...read.times, id: shift?.id ?? randomUUID(), jobId, note: note.trim() },
-        shift,
-      );
-      if (verdict.ok && read.times.start !== shift?.start) showShiftsAround(read.times.start);
+      const verdict = await storeShift(entry, shift, copies);
+      const around = times.start === shift?.start ? copyDays[0] : form.date;
+      if (verdict.ok) showShifts({ jobId, ...(around && { around }) });
       return verdict;
     });
   }
@@ -68,25 +87,41 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
   };
 
   return (
-    <>
-      <ReadOnlyNotice />
+    <EditorPage
+      refusal={refusal}
+      saveLabel={copyDays.length > 0 ? `Save ${countOfShifts(copyDays.length + 1)}` : undefined}
+      onSave={canEnd ? save : undefined}
+      removal={premium ? removal : undefined}
+    >
       <Panel>
         <PickerField
           label="Job"
           options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
           value={jobId}
-          onChange={setJobId}
+          onChange={changeJob}
           disabled={!premium}
         />
-        <SpanFields
-          span={form}
+        <DateTimeField
+          mode="date"
+          label="Date"
+          value={form.date}
+          disabled={!premium}
+          onChange={(day) => change({ date: day })}
+        />
+        <IntervalFields
+          {...{ reading, now }}
+          interval={form}
           shift={form}
-          errors={errors}
           editable={{ start: premium, end: canEnd }}
           onChange={change}
         />
-        {canEnd && form.end !== null && form.endDate === null && (
-          <Button kind="soft" label="Ends on another day" onPress={() => change({ endDate: endDateOf(form, form) })} />
+        {!!zoneName && <Txt kind="hint">In {zoneName}, where this shift was entered.</Txt>}
+        {canEnd && end && end.daysLater === undefined && (
+          <Button
+            kind="soft"
+            label="Lasts 24 hours or more"
+            onPress={() => change({ end: { ...end, daysLater: 1 } })}
+          />
         )}
         <TextField
           label="Note"
@@ -97,14 +132,23 @@ export function ShiftEditor({ shift, date, firstJob, jobs }: Props) {
           onChangeText={setNote}
         />
       </Panel>
-      <BreakFields shift={form} errors={errors.breaks} editable={premium} onChange={(breaks) => change({ breaks })} />
-      {read.ok && <ShiftPreview times={read.times} job={job} stored={shift} now={now} />}
-      <EditorFooter
-        refusal={refusal}
-        onSave={premium || (canEnd && form.end !== null) ? save : undefined}
-        removal={premium ? removal : undefined}
+      <BreakFields
+        {...{ reading, now }}
+        shift={form}
+        stored={shift}
+        editable={premium}
+        onChange={(breaks) => change({ breaks })}
       />
+      {ticked ? (
+        <DayPicker own={form.date} chosen={copyDays} onChange={setTicked} />
+      ) : (
+        premium &&
+        !form.isRunning && (
+          <Button kind="soft" icon="copy-outline" label="Copy to other days" onPress={() => setTicked([])} />
+        )
+      )}
+      {times && <ShiftPreview {...{ times, job, now }} stored={shift} />}
       {discardDialog}
-    </>
+    </EditorPage>
   );
 }

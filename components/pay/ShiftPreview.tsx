@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 
-import { paidSeconds, priceShift } from '@/lib/pay/price';
-import { daysOf, sameTimes } from '@/lib/pay/spans';
+import { sameTimes } from '@/lib/pay/intervals';
+import { totalSeconds } from '@/lib/pay/price';
+import { payOf, rulesFor } from '@/lib/pay/shift-changes';
 import type { Instant, Job, Shift, ShiftTimes } from '@/lib/pay/types';
 import { describeLength } from '@/lib/pay/wording';
-import { readShiftsOfDay } from '@/store/pay-reads';
+import { readShiftsNear } from '@/store/pay-reads';
 
 import { PayCard } from './PayCard';
 import { usePayData } from './use-pay-data';
@@ -21,22 +22,22 @@ interface Props {
 /** What the shift in the editor will be paid once it is saved. */
 export function ShiftPreview({ times, job, stored, now }: Props) {
   const figures = usePayFigures();
-  const day = daysOf(times).start;
-  const { data } = usePayData(
-    useCallback(() => readShiftsOfDay(job.id, day), [job.id, day]),
+  const { start, end } = times;
+  const { latest: nearby } = usePayData(
+    useCallback(() => readShiftsNear(job.id, start), [job.id, start]),
     { once: true },
   );
-  if (!data) return null;
+  if (!nearby) return null;
 
-  const kept = stored?.jobId === job.id ? stored : undefined;
-  const { rules } = kept ?? job;
-  const others = data.filter(({ id }) => id !== stored?.id);
-  const pay = kept?.pay && sameTimes(kept, times) ? kept.pay : priceShift({ ...times, rules }, others, now);
+  const rules = rulesFor(times, job, stored);
+  const others = nearby.filter(({ id, jobId }) => id !== stored?.id && jobId === job.id);
+  const isAsStored = stored?.jobId === job.id && sameTimes(stored, times);
+  const pay = payOf({ ...times, rules, pay: isAsStored ? stored.pay : null }, others, now);
   return (
     <PayCard
-      caption={times.end === null ? 'Earned so far' : 'Earnings'}
-      ticks={times.end === null}
-      sentence={`${describeLength(paidSeconds(pay))} paid, at a base of ${figures.hourly(rules)}`}
+      caption={end === null ? 'Earned so far' : end > now ? 'Planned' : 'Earnings'}
+      ticks={end === null}
+      sentence={`${describeLength(totalSeconds(pay.bands))} paid, at a base of ${figures.hourly(rules)}`}
       pay={pay}
       currency={rules.currency}
     />

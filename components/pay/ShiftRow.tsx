@@ -1,37 +1,60 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { paintPanel } from '@/components/Panel';
-import { AnswerLine } from '@/components/AnswerPanel';
-import { Txt } from '@/components/Txt';
-import { useLook } from '@/components/use-look';
+import { AnswerLine } from '@/components/content/AnswerPanel';
+import { paintPanel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Tap } from '@/components/controls/Tap';
+import { useLook } from '@/components/hooks/use-look';
 import { PRESSED, SPACE } from '@/constants/tokens';
-import { paidSeconds } from '@/lib/pay/price';
-import type { PricedShift } from '@/lib/pay/timesheet';
+import { plusDays } from '@/lib/pay/days';
+import { isWithin, type Period } from '@/lib/pay/period';
+import { totalSeconds } from '@/lib/pay/price';
+import type { ListedShift } from '@/lib/pay/timesheet';
 import type { Job } from '@/lib/pay/types';
-import { describeDay, describeLength, describeTimes } from '@/lib/pay/wording';
+import { describeLength, describeShift } from '@/lib/pay/wording';
+import { dayAt } from '@/lib/pay/zones';
 import { deviceHourCycle } from '@/services/calendar';
+import { periodOf, type ViewUnit } from '@/store/shifts-view';
 
+import { openShift } from './links';
 import { usePayFigures } from './use-pay-figures';
 
-export const openShift = (id: string) => router.navigate({ pathname: '/tools/pay/shift', params: { id } });
+interface Props {
+  shift: ListedShift;
+  job: Job;
+  /** What the list shows. */
+  period: Period;
+  unit: ViewUnit;
+}
 
-export const ShiftRow = memo(function ShiftRow({ shift, job }: { shift: PricedShift; job?: Job }) {
+/** Why the shift is not in the earned total. */
+function markOf({ shift, job, period, unit }: Props): string | undefined {
+  if (shift.counts !== 'earlier') return shift.counts === 'planned' ? 'Planned' : undefined;
+  const isJustBefore = isWithin(dayAt(shift.start, shift.zone), periodOf(unit, plusDays(period.first, -1), job));
+  return isJustBefore ? `Counted in the ${unit} before` : `Counted in an earlier ${unit}`;
+}
+
+export const ShiftRow = memo(function ShiftRow(props: Props) {
   const [{ card }] = useLook(paintPanel);
   const figures = usePayFigures();
+  const { shift, job } = props;
+  const mark = markOf(props);
   return (
-    <Pressable
+    <Tap
       role="button"
       testID="shift"
       onPress={() => openShift(shift.id)}
-      style={({ pressed }) => [card, styles.row, { borderLeftColor: job?.colour }, pressed && PRESSED]}
+      style={({ pressed }) => [card, styles.row, { borderLeftColor: job.colour }, pressed && PRESSED]}
     >
-      <Txt kind="strong">
-        {describeDay(shift.start)}, {describeTimes(shift, deviceHourCycle)}
-      </Txt>
+      {!!mark && (
+        <Txt kind="caption" tone="accent">
+          {mark}
+        </Txt>
+      )}
+      <Txt kind="strong">{describeShift(shift, deviceHourCycle)}</Txt>
       <AnswerLine
-        label={`${job?.name} · ${describeLength(paidSeconds(shift.pay))}`}
+        label={`${job.name} · ${describeLength(totalSeconds(shift.pay.bands))}`}
         figure={figures.money(shift.pay.earnings, shift.rules.currency)}
       />
       {!!shift.note && (
@@ -39,7 +62,7 @@ export const ShiftRow = memo(function ShiftRow({ shift, job }: { shift: PricedSh
           {shift.note}
         </Txt>
       )}
-    </Pressable>
+    </Tap>
   );
 });
 

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { usePalette } from '@/components/use-look';
+import { Notice } from '@/components/content/Notice';
+import { usePalette } from '@/components/hooks/use-look';
 
 /** Stands in for pay data that is still being read, or could not be. */
 export function Unread({ retry }: { retry?: () => void }) {

@@ -1,37 +1,32 @@
 import { usePreventRemove } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { goBack } from '@/components/Header';
+import { useOneJob } from '@/components/controls/Tap';
+import { goBack } from '@/components/frame/Header';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import type { Verdict } from '@/lib/pay/types';
 
-/**
- * What both editors do around their `draft`: ask before changes to it are lost, store once however often a button is
- * tapped, and then leave, or else keep the refusal until the draft changes.
- */
-export function useEditor(draft: unknown) {
-  const text = JSON.stringify(draft);
+import { useRefusal } from './use-refusal';
+
+/** What both editors do around their `form`: ask before changes to it are lost, and store it and then leave. */
+export function useEditor(form: unknown) {
+  const text = JSON.stringify(form);
   const [opened] = useState(text);
   const [isLeaving, setLeaving] = useState(false);
   const [blocked, setBlocked] = useState<{ repeat: () => void }>();
-  const [refusal, setRefusal] = useState<{ text: string; message: string }>();
-  const isBusy = useRef(false);
+  const [refusal, refuseWith] = useRefusal(text);
+  const [run] = useOneJob();
   const allowLeaving = usePreventRemove(text !== opened && !isLeaving, setBlocked);
 
-  const refuseWith = (message: string) => setRefusal({ text, message });
-
-  async function finish(store: () => Promise<Verdict>): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    const verdict = await store();
-    if (!verdict.ok) {
-      isBusy.current = false;
-      return refuseWith(verdict.message);
-    }
-    setLeaving(true);
-    allowLeaving();
-    goBack();
-  }
+  const finish = (store: () => Promise<Verdict>) =>
+    run(async () => {
+      if (isLeaving) return;
+      const verdict = await store();
+      if (!verdict.ok) return refuseWith(verdict.message);
+      setLeaving(true);
+      allowLeaving();
+      goBack();
+    });
 
   const discardDialog = blocked && (
     <ConfirmDialog
@@ -46,5 +41,5 @@ export function useEditor(draft: unknown) {
     />
   );
 
-  return { finish, refuseWith, refusal: refusal?.text === text ? refusal.message : undefined, discardDialog };
+  return { finish, refuseWith, refusal, discardDialog };
 }

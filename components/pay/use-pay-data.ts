@@ -9,14 +9,16 @@ const retry = () => void loadPreferences().then(payChanged);
 export interface PayData<T> {
   /** Undefined until it has been read. */
   data?: T;
-  /** Set if the latest read failed. */
+  /** Until `data` has been read, this is what the read before gave, so that a list need not blink. */
+  latest?: T;
+  /** Set if the read failed. */
   retry?: () => void;
 }
 
 /** Reads again whenever pay data changes. With `once`, what an editor opened with stays as it is. Memoise `read`. */
 export function usePayData<T>(read: () => Promise<T>, { once = false } = {}): PayData<T> {
-  const [latest, setLatest] = useState<PayData<T> & { read: typeof read }>();
-  const current = latest?.read === read ? latest : {};
+  const [last, setLast] = useState<PayData<T> & { read: typeof read }>();
+  const current = last?.read === read ? last : {};
   const isSettled = once && 'data' in current;
   const version = usePay((pay) => pay.version);
 
@@ -24,13 +26,13 @@ export function usePayData<T>(read: () => Promise<T>, { once = false } = {}): Pa
     if (isSettled) return;
     let isWanted = true;
     read().then(
-      (data) => isWanted && setLatest({ read, data }),
-      () => isWanted && setLatest({ read, retry }),
+      (data) => isWanted && setLast({ read, data }),
+      () => isWanted && setLast({ read, retry }),
     );
     return () => {
       isWanted = false;
     };
   }, [read, version, isSettled]);
 
-  return current;
+  return { ...current, latest: last?.data };
 }

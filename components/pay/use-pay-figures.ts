@@ -1,20 +1,26 @@
-import { BAND_NAMES } from '@/constants/pay';
-import { localize, type Decimal } from '@/lib/decimal';
+import { Decimal, localize } from '@/lib/decimal';
 import { writeMoney, roundMoney } from '@/lib/money';
-import type { PayRules, Rate } from '@/lib/pay/types';
+import { nameOfBand, secondsOf, type PayRules, type RuleField } from '@/lib/pay/rules';
+import type { Rate } from '@/lib/pay/types';
+import { describeLength } from '@/lib/pay/wording';
 import { useNumberStyle } from '@/store/settings';
 
 export function usePayFigures() {
   const style = useNumberStyle();
-  const inFull = (value: Decimal) => localize(value.toString(), style);
-  const money = (amount: Decimal, currency: string) => `${writeMoney(amount, currency, style)} ${currency}`;
+  const times = (multiplier: Decimal | string) => `×${localize(String(multiplier), style)}`;
+  /** A rate finer than the minor unit keeps all its digits. */
+  function rate(baseRate: string, currency: string) {
+    const value = Decimal.from(baseRate);
+    return roundMoney(value, currency).equals(value) ? writeMoney(value, currency, style) : localize(baseRate, style);
+  }
   return {
-    money,
-    /** A rate finer than the minor unit keeps all its digits. */
-    hourly({ baseRate, currency }: PayRules) {
-      const isRound = roundMoney(baseRate, currency).equals(baseRate);
-      return `${isRound ? money(baseRate, currency) : `${inFull(baseRate)} ${currency}`} an hour`;
+    rate,
+    money: (amount: Decimal, currency: string) => `${writeMoney(amount, currency, style)} ${currency}`,
+    hourly: ({ baseRate, currency }: PayRules) => `${rate(baseRate, currency)} ${currency} an hour`,
+    band: ({ band, multiplier }: Rate) => nameOfBand(band) + (band === 'base' ? '' : ` ${times(multiplier)}`),
+    ruleValue({ kind }: RuleField, value: string, currency: string) {
+      if (kind === 'hours') return value ? describeLength(secondsOf(Decimal.from(value))) : 'none';
+      return kind === 'rate' ? rate(value, currency) : kind === 'multiplier' ? times(value) : value;
     },
-    band: ({ band, multiplier }: Rate) => BAND_NAMES[band] + (band === 'base' ? '' : ` ×${inFull(multiplier)}`),
   };
 }

@@ -1,29 +1,38 @@
 import type { Decimal } from '@/lib/decimal';
 
+import type { Band, PayRules } from './rules';
+
 /** Milliseconds since 1970 UTC. A stored instant is always a whole second. */
 export type Instant = number;
 
-export interface Span {
+/** A date on the calendar, in no time zone, as `yyyy-MM-dd`. Days compare as text. */
+export type Day = string;
+
+/** The IANA name of a time zone, such as `Europe/Berlin`. */
+export type Zone = string;
+
+export interface Interval {
   start: Instant;
   end: Instant;
 }
 
 /** `end` is null while it lasts. */
-export interface OpenSpan {
+export interface OpenInterval {
   start: Instant;
   end: Instant | null;
 }
 
-export interface PayRules {
-  baseRate: Decimal;
-  currency: string;
-  /** Local time as `HH:mm`. There is no night when it equals `nightEnd`. */
-  nightStart: string;
-  nightEnd: string;
-  nightMultiplier: Decimal;
-  weekendMultiplier: Decimal;
-  overtimeAfterHours: Decimal | null;
-  overtimeMultiplier: Decimal;
+/** The fields that take a new value on a day. */
+export interface RuleChange {
+  from: Day;
+  rules: Partial<PayRules>;
+}
+
+/** How a job's pay periods repeat. */
+export interface PayCycle {
+  length: 'week' | 'twoWeeks' | 'fourWeeks' | 'halfMonth' | 'month';
+  /** The first day of any one period. */
+  from: Day;
 }
 
 export interface Job {
@@ -31,12 +40,17 @@ export interface Job {
   name: string;
   colour: string;
   createdAt: string;
-  rules: PayRules;
+  /** In order of date. The first holds the rules that the job began with. */
+  history: RuleChange[];
+  /** Null for the device's calendar week. */
+  cycle: PayCycle | null;
 }
 
-/** The breaks are in order, lie inside the span and do not overlap. Only the last can be open. */
-export interface ShiftTimes extends OpenSpan {
-  breaks: OpenSpan[];
+/** The breaks are in order, lie inside the shift and do not overlap. Only the last can be open. */
+export interface ShiftTimes extends OpenInterval {
+  breaks: OpenInterval[];
+  /** Where it was worked. Its times are shown and priced in this zone, wherever the device is. */
+  zone: Zone;
 }
 
 /** All that a shift's pay depends on, apart from the job's earlier shifts that day. */
@@ -44,15 +58,19 @@ export interface Work extends ShiftTimes {
   rules: PayRules;
 }
 
-export interface Shift extends Work {
+/** What a person, or the clock, says about a shift. */
+export interface ShiftEntry extends ShiftTimes {
   id: string;
   jobId: string;
   note: string;
-  /** Cached once the shift has ended. */
-  pay: Pay | null;
 }
 
-export type Band = 'base' | 'night' | 'weekend' | 'overtime';
+export interface Shift extends ShiftEntry, Work {
+  /** True if its times were entered before it had ended, so that they are a plan and not a record. */
+  isEnteredAhead: boolean;
+  /** Stored once the shift has an end. */
+  pay: Pay | null;
+}
 
 export interface Rate {
   band: Band;
@@ -75,6 +93,6 @@ export interface Refusal {
   message: string;
 }
 
-export type Verdict = { ok: true } | Refusal;
+export type Verdict<Result = unknown> = ({ ok: true } & Result) | Refusal;
 
 export const refuse = (message: string): Refusal => ({ ok: false, message });

@@ -1,36 +1,67 @@
-/** Times and lengths of time as the Pay Tracker writes them, in the device's locale and time zone. */
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getSeconds } from 'date-fns/getSeconds';
-import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+/** Dates, times and lengths of time as the Pay Tracker writes them, in the device's locale. */
+import { millisecondsInMinute, secondsInHour, secondsInMinute } from 'date-fns/constants';
 
-import type { Instant, OpenSpan } from './types';
+import { remembered } from './collections';
+import { daysBetween } from './days';
+import type { Period } from './period';
+import type { Day, Instant, ShiftTimes, Zone } from './types';
+import { dayAt, wallClockAt } from './zones';
 
 /** The owner's choice of a 12 or 24-hour clock. Without it the locale decides. */
 export type HourCycle = 'h12' | 'h23';
 
-export const describeDay = (at: Instant) =>
-  new Date(at).toLocaleDateString(undefined, { weekday: 'short', day: 'numeric', month: 'short' });
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** Writes a day, or the UTC fields of a date. Formats are kept, as making one takes far longer than using it. */
+function write(date: Date | Day, options: Intl.DateTimeFormatOptions): string {
+  const make = () => new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  return remembered(formats, JSON.stringify(options), make).format(new Date(date));
+}
+
+export const describeWeekday = (day: Day) => write(day, { weekday: 'short' });
+export const describeDay = (day: Day) => write(day, { weekday: 'short', day: 'numeric', month: 'short' });
+export const describeDate = (day: Day) => write(day, { day: 'numeric', month: 'short', year: 'numeric' });
+export const describeMonth = (day: Day) => write(day, { month: 'long', year: 'numeric' });
+
+export const describePeriod = ({ first, last }: Period) =>
+  `${write(first, { day: 'numeric', month: 'short' })} – ${describeDate(last)}`;
 
 /** With its seconds if it has any, since they are paid and can make two shifts overlap. */
-const describeTime = (at: Instant, hourCycle?: HourCycle) =>
-  new Date(at).toLocaleTimeString(undefined, {
-    hour: '2-digit',
-    minute: '2-digit',
-    second: getSeconds(at) === 0 ? undefined : '2-digit',
-    hourCycle,
-  });
-
-export const describeMoment = (at: Instant, hourCycle?: HourCycle) =>
-  `${describeDay(at)}, ${describeTime(at, hourCycle)}`;
-
-/** `22:00 – 06:00 next day` */
-export function describeTimes({ start, end }: OpenSpan, hourCycle?: HourCycle): string {
-  if (end === null) return `since ${describeTime(start, hourCycle)}`;
-  const days = differenceInCalendarDays(end, start);
-  const until =
-    days > 1 ? describeMoment(end, hourCycle) : `${describeTime(end, hourCycle)}${days === 1 ? ' next day' : ''}`;
-  return `${describeTime(start, hourCycle)} – ${until}`;
+function describeTime(at: Instant, zone: Zone, hourCycle?: HourCycle): string {
+  const clock = wallClockAt(at, zone);
+  const second = clock.getUTCSeconds() === 0 ? undefined : '2-digit';
+  return write(clock, { hour: '2-digit', minute: '2-digit', second, hourCycle });
 }
+
+/** `New York time`, or nothing if the device's clock showed the same. */
+export function describeZone(at: Instant, zone: Zone): string | undefined {
+  const minutesAhead = (wallClockAt(at, zone).getTime() - at) / millisecondsInMinute;
+  if (minutesAhead === -new Date(at).getTimezoneOffset()) return undefined;
+  return `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
+}
+
+const withZone = (text: string, at: Instant, zone: Zone) => [text, describeZone(at, zone)].filter(Boolean).join(', ');
+
+const dayAndTime = (at: Instant, zone: Zone, hourCycle?: HourCycle) =>
+  `${describeDay(dayAt(at, zone))}, ${describeTime(at, zone, hourCycle)}`;
+
+export const describeMoment = (at: Instant, zone: Zone, hourCycle?: HourCycle) =>
+  withZone(dayAndTime(at, zone, hourCycle), at, zone);
+
+function describeEnd({ start, end, zone }: ShiftTimes, hourCycle?: HourCycle): string {
+  if (end === null) return 'now';
+  const days = daysBetween(dayAt(start, zone), dayAt(end, zone));
+  if (days > 1) return dayAndTime(end, zone, hourCycle);
+  return `${describeTime(end, zone, hourCycle)}${days === 1 ? ' next day' : ''}`;
+}
+
+/** `Tue 11 Mar, 22:00 – 06:00 next day` */
+export function describeShift(shift: ShiftTimes, hourCycle?: HourCycle): string {
+  const { start, zone } = shift;
+  return withZone(`${dayAndTime(start, zone, hourCycle)} – ${describeEnd(shift, hourCycle)}`, start, zone);
+}
+
+export const countOfShifts = (count: number) => (count === 1 ? '1 shift' : `${count} shifts`);
 
 const partsOf = (seconds: number) => [
   Math.floor(seconds / secondsInHour),

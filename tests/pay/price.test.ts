@@ -1,11 +1,10 @@
-import { currentRate, priceInOrder, priceShift } from '@/lib/pay/price';
-import { totalsOf } from '@/lib/pay/timesheet';
+import { currentRate, priceShift } from '@/lib/pay/price';
 
-import { at, inZone, OVERTIME, rulesWith, span } from './support';
+import { at, interval, inZone, OVERTIME, priced, rulesWith, times } from './support';
 
 inZone('Europe/Berlin');
 
-const work = (start, end, rules = {}, breaks = []) => ({ ...span(start, end), breaks, rules: rulesWith(rules) });
+const work = (start, end, rules = {}, breaks = []) => ({ ...times(start, end, breaks), rules: rulesWith(rules) });
 const earned = (shift, others = [], now = 0) => priceShift(shift, others, now).earnings.toFixed(2);
 const bands = (shift) => priceShift(shift, [], 0).bands.map((b) => [b.band, b.seconds / 3600, b.amount.toString()]);
 
@@ -26,11 +25,11 @@ test('overtime counts the earlier shifts of the day', () => {
 
 test('overtime starts again at midnight', () => {
   const nights = [work('03-11 18:00', '03-12 06:00', OVERTIME), work('03-12 18:00', '03-13 06:00', OVERTIME)];
-  expect(priceInOrder(nights).map(({ pay }) => pay.earnings.toFixed(2))).toEqual(['160.00', '180.00']);
+  expect(priced(nights).map(({ pay }) => pay.earnings.toFixed(2))).toEqual(['160.00', '180.00']);
 });
 
 test('breaks are unpaid and do not count towards overtime', () => {
-  expect(bands(work('03-11 08:00', '03-11 18:00', OVERTIME, [span('03-11 12:00', '03-11 13:00')]))).toEqual([
+  expect(bands(work('03-11 08:00', '03-11 18:00', OVERTIME, [interval('03-11 12:00', '03-11 13:00')]))).toEqual([
     ['base', 8, '80'],
     ['overtime', 1, '17.5'],
   ]);
@@ -66,8 +65,8 @@ test('the bands add up to the total where each alone would round up', () => {
 
 describe('a running shift', () => {
   test('earns what it will be paid if it ends now', () => {
-    const running = work('03-11 20:00', null, {}, [span('03-11 23:00', null)]);
-    const finished = work('03-11 20:00', '03-11 23:20:07', {}, [span('03-11 23:00', '03-11 23:20:07')]);
+    const running = work('03-11 20:00', null, {}, [interval('03-11 23:00', null)]);
+    const finished = work('03-11 20:00', '03-11 23:20:07', {}, [interval('03-11 23:00', '03-11 23:20:07')]);
     expect(priceShift(running, [], at('03-11 23:20:07.900'))).toEqual(priceShift(finished, [], 0));
     expect(earned(finished)).toBe('35.00');
   });
@@ -77,7 +76,7 @@ describe('a running shift', () => {
   });
 
   test('earns nothing, and no less, when the clock is set back', () => {
-    expect(earned(work('03-11 20:00', null, {}, [span('03-11 21:00', null)]), [], at('03-11 19:00'))).toBe('0.00');
+    expect(earned(work('03-11 20:00', null, {}, [interval('03-11 21:00', null)]), [], at('03-11 19:00'))).toBe('0.00');
   });
 
   test.each([
@@ -92,17 +91,4 @@ describe('a running shift', () => {
     const earlier = work('03-14 08:00', '03-14 10:00');
     expect(currentRate(work('03-14 14:00', null, OVERTIME), [earlier], at(now)).band).toBe(band);
   });
-});
-
-test('totals keep jobs and currencies apart', () => {
-  const shift = (jobId, currency) => ({
-    ...priceInOrder([work('03-11 09:00', '03-11 10:00', { currency })])[0],
-    jobId,
-  });
-  const totals = totalsOf([shift('a', 'EUR'), shift('a', 'USD'), shift('b', 'EUR'), shift('a', 'EUR')]);
-  expect(totals.map((t) => `${t.jobId} ${t.currency} ${t.earnings} ${t.seconds}`)).toEqual([
-    'a EUR 20 7200',
-    'a USD 10 3600',
-    'b EUR 10 3600',
-  ]);
 });

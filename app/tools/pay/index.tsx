@@ -1,13 +1,10 @@
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { JobList } from '@/components/pay/JobList';
-import { PayGate } from '@/components/pay/PayGate';
 
 export default function JobsScreen() {
   return (
-    <PayGate>
-      <Frame title="Pay Tracker">
-        <JobList />
-      </Frame>
-    </PayGate>
+    <Frame title="Pay Tracker">
+      <JobList />
+    </Frame>
   );
 }

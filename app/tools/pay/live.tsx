@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { LiveShift } from '@/components/pay/LiveShift';
 import { Missing } from '@/components/pay/Missing';
-import { PayGate } from '@/components/pay/PayGate';
 import { Unread } from '@/components/pay/Unread';
 import { usePayData } from '@/components/pay/use-pay-data';
 import { readLiveShift } from '@/store/pay-reads';
@@ -13,10 +12,8 @@ export default function LiveShiftScreen() {
   const { job: jobId = '' } = useLocalSearchParams<{ job?: string }>();
   const { data, retry } = usePayData(useCallback(() => readLiveShift(jobId), [jobId]));
   return (
-    <PayGate>
-      <Frame title="Live Shift">
-        {!data ? <Unread retry={retry} /> : data.job ? <LiveShift {...data} job={data.job} /> : <Missing what="job" />}
-      </Frame>
-    </PayGate>
+    <Frame title="Live Shift">
+      {!data ? <Unread retry={retry} /> : data.job ? <LiveShift {...data} job={data.job} /> : <Missing what="job" />}
+    </Frame>
   );
 }

@@ -1,19 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { NoJobs } from '@/components/pay/JobList';
 import { Missing } from '@/components/pay/Missing';
-import { PayGate } from '@/components/pay/PayGate';
 import { ShiftEditor } from '@/components/pay/ShiftEditor';
 import { Unread } from '@/components/pay/Unread';
 import { usePayData } from '@/components/pay/use-pay-data';
 import { readShiftToEdit } from '@/store/pay-reads';
 
-/** Edits the shift `id`, or a new one on `date`. */
+/** Edits the shift `id`, or a new one on `date` and in `job`. */
 export default function ShiftScreen() {
-  const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
-  const read = useCallback(() => readShiftToEdit(id), [id]);
+  const { id, date, job } = useLocalSearchParams<{ id?: string; date?: string; job?: string }>();
+  const read = useCallback(() => readShiftToEdit(id, job), [id, job]);
   const { data, retry } = usePayData(read, { once: true });
 
   function content() {
@@ -23,8 +22,8 @@ export default function ShiftScreen() {
   }
 
   return (
-    <PayGate>
-      <Frame title={id ? 'Shift' : 'New shift'}>{content()}</Frame>
-    </PayGate>
+    <Frame title={id ? 'Shift' : 'New shift'} scrolls={false}>
+      {content()}
+    </Frame>
   );
 }
