@@ -8,7 +8,7 @@ export const solutionSchema = z.object({
 });
 
 /** `no_math`: the picture holds no problem. `unsupported`: it holds one that could not be read or solved. */
-const declinedSchema = z.object({ error: z.enum(['no_math', 'unsupported']) });
+const declinedSchema = z.object({ error: z.enum(['no_math', 'unsupported']), reading: z.string().optional() });
 
 export const solveReplySchema = z.union([solutionSchema, declinedSchema]);
 

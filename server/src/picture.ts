@@ -1,6 +1,8 @@
 /** An uploaded file to the upright grey picture that the solvers read. */
 import sharp, { type Sharp } from 'sharp';
 
+import { isLightCutOut } from '@/lib/scan/backdrop';
+
 import { Refusal } from './refusal';
 
 /** One byte a pixel, row by row. */
@@ -12,6 +14,9 @@ export interface Picture {
 
 const MAX_PIXELS = 25_000_000;
 const LONG_EDGE = 1600;
+const SHORT_EDGE = 150;
+/** Small type needs a few pixels to each stroke. More than this would only be slower. */
+const MOST_ENLARGEMENT = 3;
 
 // Nothing of an upload outlives its request, and only these three decoders ever see one.
 sharp.cache(false);
@@ -32,29 +37,24 @@ export async function checkImage(file: Buffer): Promise<void> {
 
 /** Throws a Refusal. */
 export async function decodeImage(file: Buffer): Promise<Picture> {
-  const { data, info } = await sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
-    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside' })
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw new Refusal(400, 'damaged_image', 'The image is damaged or cut short.');
-    });
-  const raw = { width: info.width, height: info.height, channels: 4 } as const;
-  return toPicture(sharp(data, { raw }).flatten({ background: isLightCutOut(data) ? 'black' : 'white' }));
+  try {
+    const image = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS });
+    const { width, height, hasAlpha } = await image.metadata();
+    const longEdge = longEdgeFor(Math.max(width, height), Math.min(width, height));
+    image.resize(longEdge, longEdge, { fit: 'inside' }).toColourspace('srgb');
+    if (!hasAlpha) return await toPicture(image);
+    const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+    const raw = { width: info.width, height: info.height, channels: 4 } as const;
+    return await toPicture(sharp(data, { raw }).flatten({ background: isLightCutOut(data) ? 'black' : 'white' }));
+  } catch {
+    throw new Refusal(400, 'damaged_image', 'The image is damaged or cut short.');
+  }
 }
 
-/** Whether RGBA pixels are light writing on nothing, which a white backdrop would hide. */
-function isLightCutOut(rgba: Buffer): boolean {
-  let cover = 0;
-  let light = 0;
-  for (let at = 0; at < rgba.length; at += 4) {
-    const alpha = rgba[at + 3]! / 255;
-    cover += alpha;
-    light += alpha * rgba[at + 1]!;
-  }
-  return cover < rgba.length / 4 / 3 && light > cover * 160;
+/** One line from across a page is long and low, so it is enlarged past the usual size. */
+function longEdgeFor(long: number, short: number): number {
+  const wanted = Math.max(LONG_EDGE, (long * SHORT_EDGE) / short);
+  return Math.round(Math.min(wanted, MOST_ENLARGEMENT * Math.min(long, LONG_EDGE)));
 }
 
 export function toSharp({ width, height, pixels }: Picture): Sharp {

@@ -8,3 +8,5 @@ export class Refusal extends Error {
     super(message);
   }
 }
+
+export const timedOut = () => new Refusal(504, 'timeout', 'The server could not finish in time. Try again.');

@@ -23,17 +23,28 @@ afterEach(async () => {
 });
 
 async function serve(environment = {}, solve: Solver['solve'] = async () => NO_MATH) {
-  app = await buildApp(settingsWith(environment), { solve, close: async () => {} });
+  app = await buildApp(settingsWith(environment), { solve, isReady: () => true, close: async () => {} });
   await app.listen({ host: '127.0.0.1', port: 0 });
   return app;
 }
 
 test.each<[string, () => Promise<Record<string, Buffer | string>>, number, string]>([
-  ['no image', async () => ({ installId: 'a' }), 400, 'missing_field'],
+  ['no image and no text', async () => ({ installId: 'a' }), 400, 'missing_field'],
   ['text as the image', async () => ({ image: 'text', installId: 'a' }), 400, 'missing_field'],
   ['no install ID', async () => ({ image }), 400, 'missing_field'],
   ['a long install ID', async () => ({ image, installId: 'a'.repeat(129) }), 400, 'missing_field'],
   ['two files', async () => ({ image, other: image, installId: 'a' }), 400, 'bad_form'],
+  ['an image with a text', async () => ({ image, text: '1 + 2', installId: 'a' }), 400, 'bad_form'],
+  ['a text with no install ID', async () => ({ text: '1 + 2' }), 400, 'missing_field'],
+  ['a blank text', async () => ({ text: ' \n', installId: 'a' }), 400, 'bad_text'],
+  ['a file as the text', async () => ({ text: image, installId: 'a' }), 400, 'bad_text'],
+  ['a text of 601 characters', async () => ({ text: '1'.repeat(601), installId: 'a' }), 400, 'bad_text'],
+  [
+    'a text that would be cut to a sum',
+    async () => ({ text: `1 + 2${'\u2003'.repeat(9000)}+ 3`, installId: 'a' }),
+    400,
+    'bad_text',
+  ],
   ['an empty file', async () => ({ image: Buffer.alloc(0), installId: 'a' }), 415, 'not_an_image'],
   ['a text file', async () => ({ image: Buffer.from('2 + 2'), installId: 'a' }), 415, 'not_an_image'],
   ['an SVG', async () => ({ image: Buffer.from('<svg width="9" height="9"/>'), installId: 'a' }), 415, 'not_an_image'],
@@ -55,6 +66,20 @@ test.each<[string, () => Promise<Record<string, Buffer | string>>, number, strin
   const reply = await post(await serve({}, solve), await fields());
   expect(reply).toMatchObject({ status, body: { error, message: expect.stringMatching(/\.$/) } });
   expect(solve).not.toHaveBeenCalled();
+});
+
+test.each([
+  [' Solve\r\n2x + 3\u00a0=  11 ', 'Solve 2x + 3 = 11'],
+  ['√'.repeat(600), '√'.repeat(600)],
+])('a text reaches the solver whole, on one line', async (text, reading) => {
+  const server = await serve({}, async (problem) => ({ error: 'unsupported', reading: problem as string }));
+  expect((await post(server, { text, installId: 'a' })).body).toEqual({ error: 'unsupported', reading });
+});
+
+test('texts and images count towards one limit', async () => {
+  const server = await serve({ INSTALL_LIMIT: '1' });
+  await post(server, { image, installId: 'a' });
+  expect((await post(server, { text: '1 + 2', installId: 'a' })).status).toBe(429);
 });
 
 test('a file of exactly 5 MB is taken', async () => {

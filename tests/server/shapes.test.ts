@@ -1,5 +1,5 @@
 import { markOf } from '@/server/src/reading/mark';
-import { isPlus } from '@/server/src/reading/shapes';
+import { plusOrDivide } from '@/server/src/reading/shapes';
 
 /** A level bar 45 px wide, crossed by an upright whose half-width at each height is given. */
 function cross(halfWidthAt: (y: number) => number) {
@@ -7,11 +7,11 @@ function cross(halfWidthAt: (y: number) => number) {
   const points = range.flatMap((y) => range.map((x) => ({ x, y, ink: 1 })));
   return markOf(
     points.filter(({ x, y }) => Math.abs(y) <= 4 || Math.abs(x) <= halfWidthAt(Math.abs(y))),
-    false,
+    { margin: 100, stroke: 9, blot: 0 },
   );
 }
 
 test('a bold ÷ whose dots touch its bar is not a plus', () => {
-  expect(isPlus(cross(() => 4))).toBe(true);
-  expect(isPlus(cross((y) => (y < 10 ? 2 : 6)))).toBe(false);
+  expect(plusOrDivide(cross(() => 4))).toBe('+');
+  expect(plusOrDivide(cross((y) => (y < 10 ? 2 : 6)))).not.toBe('+');
 });

@@ -4,25 +4,26 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
+import { logFault } from '../log';
 import { checkImage } from '../picture';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
 import type { Solver } from '../solvers/solver';
 import { queueFor } from './queue';
-import { checkHeaders, MULTIPART_OPTIONS, readUpload, tooLarge } from './upload';
-
-/** Just under the 30 s that the app waits. */
-const DEADLINE_MS = 28_000;
+import { closePromptly, deadlineFor, timeoutOptions } from './timeouts';
+import { badForm, checkHeaders, MULTIPART_OPTIONS, readUpload, tooLarge } from './upload';
 
 export async function buildApp(settings: Settings, solver: Solver): Promise<FastifyInstance> {
-  const app = Fastify({ trustProxy: settings.TRUST_PROXY, requestTimeout: DEADLINE_MS });
+  const app = Fastify({ trustProxy: settings.TRUST_PROXY, ...timeoutOptions(settings.TIMEOUT_MS) });
   await app.register(cors, { methods: ['GET', 'POST'] });
   await app.register(multipart, MULTIPART_OPTIONS);
   await app.register(rateLimit, { global: false, timeWindow: '1 minute' });
+  closePromptly(app, settings.TIMEOUT_MS / 4);
   app.addHook('onClose', () => solver.close());
 
   app.setErrorHandler((error: FastifyError, _request, reply) => {
     const { statusCode, code, message } = toRefusal(error);
+    if (statusCode === 408) reply.header('connection', 'close');
     return reply.code(statusCode).send({ error: code, message });
   });
   app.setNotFoundHandler(() => {
@@ -42,18 +43,16 @@ export async function buildApp(settings: Settings, solver: Solver): Promise<Fast
   const byInstall = limit({ max: settings.INSTALL_LIMIT, keyGenerator: (request) => readUpload(request).installId });
   const enqueue = queueFor(solver, settings.WORKERS, settings.QUEUE_LENGTH);
 
-  app.get('/health', async () => ({ status: 'ok' }));
+  app.get('/health', async () => {
+    if (!solver.isReady()) throw new Refusal(503, 'not_ready', 'No worker is ready to solve.');
+    return { status: 'ok' };
+  });
 
   app.post('/solve', { onRequest: [byAddress, checkHeaders], preHandler: byInstall }, async (request, reply) => {
-    const waiting = new AbortController();
-    const deadline = setTimeout(() => waiting.abort(), DEADLINE_MS);
-    reply.raw.once('close', () => {
-      clearTimeout(deadline);
-      waiting.abort();
-    });
-    const { image } = readUpload(request);
-    await checkImage(image);
-    return enqueue({ file: image, signal: waiting.signal }).catch(reportFault);
+    const deadline = deadlineFor(reply, settings.TIMEOUT_MS);
+    const { problem } = readUpload(request);
+    if (typeof problem !== 'string') await checkImage(problem);
+    return enqueue({ problem, deadline }).catch(reportFault);
   });
 
   return app;
@@ -63,12 +62,13 @@ export async function buildApp(settings: Settings, solver: Solver): Promise<Fast
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') return tooLarge();
-  return new Refusal(400, 'bad_form', 'The form could not be read. Send one file “image” and one “installId”.');
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT')
+    return new Refusal(408, 'slow_upload', 'The upload took too long. Check your connection and try again.');
+  return badForm();
 }
 
 function reportFault(error: Error): never {
   if (error instanceof Refusal) throw error;
-  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line)) ?? [];
-  console.error([`${error.name} while solving`, ...frames].join('\n'));
+  logFault('while solving', error);
   throw new Refusal(500, 'server_error', 'Something went wrong on the server.');
 }

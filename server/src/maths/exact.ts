@@ -1,43 +1,50 @@
-/** Exact values from the evaluator, and how a textbook writes them. */
+/** What the solver asks the evaluator: exact values, certain digits, and whether two things are equal. */
 import bigInt from 'big-integer';
 
-import { calculate, keep, parseText, type Tree } from '@/lib/calculator';
+import {
+  calculate,
+  calculateDigits,
+  compareValues,
+  exactForm,
+  exactValue,
+  type AngleUnit,
+  type Shown,
+  type Tree,
+  type ValueOrError,
+} from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
 import type { Integer } from '@/lib/decimal/integer';
 
-/** Thrown where the rules do not reach. `solveText` catches it. */
-export class Unsolvable extends Error {}
-
-/** With `decimal`, a number that ends is written 1.25. Every other is written 5/4. */
-export type Notation = 'decimal' | 'fraction';
+import {
+  contains,
+  hasLetter,
+  hasSign,
+  isOperation,
+  join,
+  literal,
+  numberTree,
+  operandsOf,
+  over,
+  signOf,
+  substitute,
+} from './trees';
+import { Unsolvable } from './working';
 
 /** Keeps every fraction short enough for `Decimal.reduced` to reach its lowest terms. */
 const MAX_CHARACTERS = 80;
+const MAX_CHECKED_DEGREE = 500;
+const SHOWN_DECIMALS = 6;
 
-export function parse(text: string, unknown?: string): Tree {
-  const tree = parseText(text, { decimalMark: '.', unknown });
-  if (!tree.ok) throw new Unsolvable(tree.error.cause);
-  return tree.value;
+export const isTrigonometry = (tree: Tree) => ['sin', 'cos', 'tan'].includes(signOf(tree));
+
+/** School angles are in degrees, unless they are written with π. */
+export function angleUnitOf(tree: Tree): AngleUnit {
+  return contains(tree, (node) => isTrigonometry(node) && hasSign(node, 'constant')) ? 'rad' : 'deg';
 }
 
-export function operandsOf(tree: Tree): Tree[] {
-  if ('left' in tree) return [tree.left, tree.right];
-  return 'operand' in tree ? [tree.operand] : [];
-}
-
-export function mapOperands(tree: Tree, change: (operand: Tree) => Tree): Tree {
-  if ('left' in tree) return { ...tree, left: change(tree.left), right: change(tree.right) };
-  return 'operand' in tree ? { ...tree, operand: change(tree.operand) } : tree;
-}
-
-/** Every node, operands first. */
-export const nodesOf = (tree: Tree): Tree[] => [...operandsOf(tree).flatMap(nodesOf), tree];
-
-export function exactValue(tree: Tree): Decimal {
-  const kept = keep(tree, 'rad');
-  if (!kept.ok) throw new Unsolvable(kept.error.cause);
-  if (!('exact' in kept.value)) throw new Unsolvable('not a fraction');
-  return workable(Decimal.from(kept.value.exact));
+export function orUnsolvable<T>(result: ValueOrError<T>): T {
+  if (!result.ok) throw new Unsolvable(result.error.cause);
+  return result.value;
 }
 
 /** `value` in lowest terms. */
@@ -47,10 +54,73 @@ export function workable(value: Decimal): Decimal {
   return reduced;
 }
 
-/** Asks the evaluator, so it holds for roots too. */
+/** The value, if it is a fraction. Every part of a line is asked, so each gets the small budget. */
+export function fractionOf(tree: Tree): Decimal | undefined {
+  const value = orUnsolvable(exactValue(tree, angleUnitOf(tree), 'quick'));
+  return value instanceof Decimal ? workable(value) : undefined;
+}
+
+export function requireFraction(tree: Tree): Decimal {
+  const value = fractionOf(tree);
+  if (!value) throw new Unsolvable('not a fraction');
+  return value;
+}
+
+/** The evaluator's own text for a sum of square roots or a multiple of π. */
+export const formOf = (tree: Tree) => exactForm(tree, angleUnitOf(tree), 'quick');
+
+/** The root of `value`, if it is a fraction. */
+export function fractionRoot(value: Decimal, index = 2): Decimal | undefined {
+  if (value.sign < 0 && index % 2 === 0) return undefined;
+  return fractionOf(join(numberTree(value), '^', over(literal(1), literal(index))));
+}
+
+export const shownDigits = (tree: Tree): Shown =>
+  orUnsolvable(calculate(tree, { angle: angleUnitOf(tree), decimals: SHOWN_DECIMALS }, 'quick'));
+
+/** The value itself if it is a fraction, and else its first `count` significant digits. */
+export const nearValue = (tree: Tree, count = 100): Decimal =>
+  fractionOf(tree) ?? Decimal.from(orUnsolvable(calculateDigits(tree, angleUnitOf(tree), count)).text);
+
+/** False where `tree` divides by zero or has 0⁰. */
+export function isDefined(tree: Tree): boolean {
+  const value = exactValue(tree, angleUnitOf(tree), 'quick');
+  if (!value.ok && (value.error.cause === 'division-by-zero' || value.error.cause === 'not-defined')) return false;
+  orUnsolvable(value);
+  return true;
+}
+
 export function areEqual(left: Tree, right: Tree): boolean {
-  const difference = calculate({ kind: 'binary', at: 0, operator: '−', left, right }, { angle: 'rad', decimals: 10 });
-  return difference.ok && difference.value.text === '0';
+  const equality = compareValues(left, right, angleUnitOf(left));
+  return equality.ok && equality.value === 'equal';
+}
+
+/** No less than the degree above the line, or below it, when `tree` is written as one fraction. */
+function degreeBound(tree: Tree): number {
+  if (!hasLetter(tree)) return 0;
+  if (!isOperation(tree, '^'))
+    return tree.kind === 'unknown' ? 1 : operandsOf(tree).reduce((sum, operand) => sum + degreeBound(operand), 0);
+  return degreeBound(tree.left) * Math.max(1, requireFraction(tree.right).abs().toCount());
+}
+
+/** A proof for quotients of polynomials: two that agree at more points than their degree agree everywhere. */
+export function areIdentical(left: Tree, right: Tree): boolean {
+  const degree = degreeBound(left) + degreeBound(right);
+  if (degree > MAX_CHECKED_DEGREE) throw new Unsolvable('degree too high');
+  let agreed = 0;
+  // No more than `degree` points can be undefined.
+  for (let index = 0; index <= 2 * degree && agreed <= degree; index++) {
+    const point = numberTree(Decimal.from(index % 2 === 0 ? index / 2 : -(index + 1) / 2));
+    const [mine, theirs] = [substitute(left, point), substitute(right, point)];
+    if (areEqual(mine, theirs)) agreed++;
+    else if (isDefined(mine) && isDefined(theirs)) return false;
+  }
+  return agreed > degree;
+}
+
+/** Every answer passes through here, so that a slip in the rules costs an answer and never gives a wrong one. */
+export function check(problem: Tree, answer: Tree): void {
+  if (!areIdentical(problem, answer)) throw new Unsolvable('the check failed');
 }
 
 export const whole = (value: Integer) => Decimal.scaled(value, 0);
@@ -59,26 +129,8 @@ export function commonDenominator(values: readonly Decimal[]): Decimal {
   return whole(values.reduce((common, value) => bigInt.lcm(common, value.reduced().den), bigInt.one));
 }
 
-/** Of whole numbers. */
+/** The greatest number that goes into each value a whole number of times. */
 export function greatestFactor(values: readonly Decimal[]): Decimal {
-  return whole(values.reduce((common, value) => bigInt.gcd(common, value.nearestInteger()), bigInt.zero));
-}
-
-export function writeNumber(value: Decimal, notation: Notation = 'fraction'): string {
-  const { num, den } = value.reduced();
-  const text = notation === 'decimal' || value.isWhole() ? value.toString() : `${num}/${den}`;
-  return text.replace('-', '−');
-}
-
-/** The number as it stands after an operator or under a power: `3`, `(−3)`, `(1/3)`. */
-export function writeOperand(value: Decimal, notation?: Notation): string {
-  const text = writeNumber(value, notation);
-  return /[−/]/.test(text) ? `(${text})` : text;
-}
-
-/** `= 1.25` or `≈ 0.333333`, for an exact number as text. */
-export function writeAsDecimal(exact: string): string {
-  const shown = calculate(parse(exact), { angle: 'rad', decimals: 6 });
-  if (!shown.ok) throw new Unsolvable(shown.error.cause);
-  return `${shown.value.rounded ? '≈' : '='} ${shown.value.text.replaceAll('-', '−')}`;
+  const above = values.reduce((common, value) => bigInt.gcd(common, value.reduced().num), bigInt.zero);
+  return whole(above).divide(commonDenominator(values));
 }

@@ -28,3 +28,7 @@ export function boxAround(boxes: readonly Box[]): Box {
     bottom: Math.max(...boxes.map((box) => box.bottom)),
   };
 }
+
+/** The value that this share of the values lie below, or 0 if there are none. */
+export const quantile = (values: readonly number[], share: number) =>
+  [...values].sort((a, b) => a - b)[Math.floor(values.length * share)] ?? 0;

@@ -1,30 +1,45 @@
 /** Whether a cross is the unknown x or a times sign. Print uses either shape for either, so its place decides. */
-import type { Item } from './layout';
-import { Unreadable } from './unreadable';
+import { raisedRun, type Baseline } from './baseline';
+import type { Doubt } from './doubt';
+import { spell, symbolOf, type Glyph, type Item } from './items';
 
-const textOf = (item: Item | undefined) => (!item ? '' : item.kind === 'glyph' ? (item.text ?? '') : '#');
+export function isTimes(row: Item[], cross: Glyph, baseline: Baseline, doubt: Doubt): boolean {
+  const index = row.indexOf(cross);
+  const [before, after, beyond] = [row[index - 1], row[index + 1], row[index + 2]];
+  const { size } = baseline;
+  if (!before || !/[\wπ)|%!#]/.test(symbolOf(before)) || raisedRun(row.slice(index + 1), baseline)[0]) return false;
 
-/** `row[index]` is the cross, and no superscript follows it. `size` is the height of a digit. */
-export function isTimes(row: Item[], index: number, size: number, isEquation: boolean): boolean {
-  const [before, cross, after] = [row[index - 1], row[index]!, row[index + 1]];
-  if (!before || !after || !/[\da-z)\]%!#]/.test(textOf(before)) || !/[\da-z([−#.√]/.test(textOf(after))) return false;
   const gapBefore = (cross.left - before.right) / size;
+  // A letter stands on the baseline. Most times signs are above it.
+  const floats = !!baseline.digit && baseline.digit === before && baseline.y - cross.bottom > 0.07 * size;
+  const looksLikeSign = cross.forms.includes('×');
+  if (!after || !/[\wπ(|−#.,√$£€¶]/.test(symbolOf(after))) {
+    if (floats && looksLikeSign) doubt('a times sign with nothing after it');
+    return false;
+  }
+
   const gapAfter = (after.left - cross.right) / size;
   const isSetApart = Math.min(gapBefore, gapAfter) > 0.3 && gapBefore > 0.6 * gapAfter;
-
-  // In "x × 3" the first has no operand before it. In "2x × 3" it sits close to its number.
-  if (textOf(after) === 'x') return isSetApart;
-  if (textOf(after) === '−') {
-    // A sign hugs its number, where a minus between two terms stands midway.
-    const operand = row[index + 2];
-    return isSetApart && !!operand && (operand.left - after.right) / size < 0.7 * gapAfter;
+  if (/[\d.,$£€]/.test(symbolOf(after))) {
+    // Typed without its superscript, 3x² is 3x2.
+    if (!isSetApart && !floats && /=.|x[+−)]|[a-wyz]/.test(spell(row))) doubt('x or a times sign');
+    return true;
   }
-  if (!isEquation || isSetApart) return true;
-  if (/[([]/.test(textOf(after)) && gapBefore < 0.3 && !floats(cross, before, size)) return false;
-  if (floats(cross, before, size)) return true;
-  throw new Unreadable('x or a times sign');
+  // A sign hugs its number, where a minus between two terms stands midway.
+  const subtracts = symbolOf(after) === '−' && !!beyond && (beyond.left - after.right) / size > 0.7 * gapAfter;
+  if (floats || (isSetApart && !subtracts)) {
+    if (!isSetApart && !looksLikeSign) doubt('x or a times sign');
+    return true;
+  }
+  if (gapAfter > gapBefore + 0.15 && subtracts) return false;
+  // Set tight, 3×(4+5) and 3x(4+5) differ only in whether the rest of the line is algebra.
+  if (isAlgebra(row, baseline)) return false;
+  doubt('x or a times sign');
+  return looksLikeSign || !subtracts;
 }
 
-/** A letter stands on the baseline. Most times signs are above it. */
-const floats = (cross: Item, digit: Item, size: number) =>
-  /\d/.test(textOf(digit)) && digit.bottom - cross.bottom > 0.07 * size;
+function isAlgebra(row: Item[], baseline: Baseline): boolean {
+  const hasPower = (item: Item, index: number) =>
+    symbolOf(item) === 'x' && raisedRun(row.slice(index + 1), baseline)[0];
+  return /=.|(^|[+−÷(¶])x|x([+÷)]|$)/.test(spell(row)) || row.some(hasPower);
+}

@@ -61,13 +61,15 @@ const darken = (picture: Picture, radius: number) => invert(brighten(invert(pict
 function brighten(picture: Picture, radius: number): Picture {
   const alongRowsTransposed = ({ width, height, pixels }: Picture): Picture => {
     const result = new Uint8Array(pixels.length);
+    const row = new Uint8Array(width + 2 * radius);
     for (let y = 0; y < height; y++) {
-      for (let x = 0; x < width; x++) {
-        let value = pixels[y * width + x]!;
-        for (let near = Math.max(0, x - radius); near <= Math.min(width - 1, x + radius); near++)
-          value = Math.max(value, pixels[y * width + near]!);
-        result[x * height + y] = value;
+      row.fill(0).set(pixels.subarray(y * width, (y + 1) * width), radius);
+      // Each round doubles the run that an entry is the brightest of.
+      for (let run = 1; run <= 2 * radius; run *= 2) {
+        const step = Math.min(run, 2 * radius + 1 - run);
+        for (let x = 0; x + step < row.length; x++) row[x] = Math.max(row[x]!, row[x + step]!);
       }
+      for (let x = 0; x < width; x++) result[x * height + y] = row[x]!;
     }
     return { width: height, height: width, pixels: result };
   };

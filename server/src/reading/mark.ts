@@ -13,8 +13,12 @@ export interface Mark extends Box {
   points: Point[];
   /** The points that make the shape. The others are its soft edge. */
   core: Point[];
-  /** It runs into the picture's edge, so there may be more of it. */
-  isClipped: boolean;
+  /** Pixels to the nearest edge of the picture. */
+  margin: number;
+  /** The mean thickness of its strokes. */
+  stroke: number;
+  /** Marks whose soft edges touch have the same number. */
+  blot: number;
   /** What it was joined from. */
   pieces?: readonly Mark[];
 }
@@ -32,25 +36,25 @@ export function boxOfPoints(points: readonly Point[]): Box {
   return box;
 }
 
-export function markOf(points: Point[], isClipped: boolean): Mark {
+/** It runs into the picture's edge, so there may be more of it. */
+export const isClipped = (mark: Mark) => mark.margin < 1;
+
+export function markOf(points: Point[], { margin, stroke, blot }: Pick<Mark, 'margin' | 'stroke' | 'blot'>): Mark {
   const core = points.filter((point) => point.ink >= CORE_INK);
-  return { ...boxOfPoints(core), points, core, isClipped };
+  return { ...boxOfPoints(core), points, core, margin, stroke, blot };
 }
 
 export function joinMarks(marks: readonly Mark[]): Mark {
   const points = marks.flatMap((mark) => mark.points);
-  return {
-    ...markOf(
-      points,
-      marks.some((mark) => mark.isClipped),
-    ),
-    pieces: marks,
-  };
+  const largest = marks.reduce((most, mark) => (mark.core.length > most.core.length ? mark : most));
+  const margin = Math.min(...marks.map((mark) => mark.margin));
+  return { ...markOf(points, { ...largest, margin }), pieces: marks.flatMap((mark) => mark.pieces ?? mark) };
 }
 
-/** Turns the mark about the origin so that a line of this slope, in radians, lies level. */
-export function levelMark(mark: Mark, slope: number): Mark {
+/** Turns a point about the origin so that a line of this slope, in radians, lies level. */
+export function leveller(slope: number): (point: Point) => Point {
   const [cos, sin] = [Math.cos(slope), Math.sin(slope)];
-  const points = mark.points.map(({ x, y, ink }) => ({ x: x * cos + y * sin, y: y * cos - x * sin, ink }));
-  return markOf(points, mark.isClipped);
+  return ({ x, y, ink }) => ({ x: x * cos + y * sin, y: y * cos - x * sin, ink });
 }
+
+export const levelMark = (mark: Mark, slope: number) => markOf(mark.points.map(leveller(slope)), mark);

@@ -1,103 +1,114 @@
-/** A picture to the one printed problem in it, as a line of text. */
+/** A picture to the one problem in it, as a line of text: any instruction in the words printed, then the maths. */
 import type { Picture } from '../picture';
-import { overlapX, overlapY, widthOf } from './box';
+import { centreY, overlapX, overlapY, widthOf } from './box';
 import { findMarks } from './find-marks';
 import { inkOf } from './ink';
-import { glyphsOf, marksOf, type Item } from './layout';
+import { asksAboutNumber, hasOperation, hasWords, isDateOrPhone } from './is-maths';
+import { glyphsOf, isStack, marksOf, symbolOf, type Item } from './items';
 import { findLines, type Line } from './lines';
 import type { Models } from './models';
 import { nameGlyphs } from './name-glyphs';
+import { TIGHT_DOT } from './points';
+import { withoutRuling } from './ruling';
+import { isCross } from './shapes';
 import { transcribe } from './transcribe';
-import { isAnswerBlank, trimRow } from './trim';
-import { Unreadable } from './unreadable';
-import { hasWords, isDateOrPhone, isLabel, mentionsMaths, readWording } from './words';
+import { trimRow } from './trim';
 
-/** `doubt` is for the benchmark. It never leaves the server. */
-export type Reading = { text: string } | { error: 'no_math' } | { error: 'unsupported'; doubt: string };
+/** With any doubts, the text is only the best guess, for the student to confirm. They never leave the server. */
+export interface Reading {
+  text: string;
+  doubts: string[];
+}
+
+interface ReadLine extends Line, Reading {
+  isMaths: boolean;
+}
 
 /** These bound the work. A picture with more is a page, not one problem. */
-const MOST_LINES = 6;
-const MOST_GLYPHS = 60;
+const MOST_LINES = 8;
+const MOST_GLYPHS = 200;
 
-/** A line that is neither words nor a label, with its glyphs named. */
-interface Candidate {
-  line: Line;
-  row: Item[];
-}
+/** Undefined if the picture holds no maths. */
+export async function readProblem(picture: Picture, models: Models): Promise<Reading | undefined> {
+  const { ink, rules } = withoutRuling(await inkOf(picture));
+  const found = findLines(findMarks(ink), rules, picture);
 
-export async function readProblem(picture: Picture, models: Models): Promise<Reading> {
-  const lines = findLines(findMarks(await inkOf(picture)), Math.max(picture.width, picture.height));
-  try {
-    const problem = await findProblem(withoutCutLines(lines), models);
-    if (!problem) return { error: 'no_math' };
-    if (problem.line.isSoiled) throw new Unreadable('stray ink');
-    const row = trimRow(problem.row, problem.line.size);
-    const isEquation = row.some((item) => item.kind === 'glyph' && item.text === '=');
-    return { text: transcribe(row, isEquation) };
-  } catch (error) {
-    if (error instanceof Unreadable) return { error: 'unsupported', doubt: error.message };
-    throw error;
+  const lines: ReadLine[] = [];
+  let glyphs = 0;
+  for (const [index, line] of found.sort((a, b) => Number(hasSign(b)) - Number(hasSign(a))).entries()) {
+    glyphs += line.row.flatMap(glyphsOf).length;
+    if (index >= MOST_LINES || glyphs > MOST_GLYPHS) return compose(lines, ['more than one problem']);
+    const read = await readLine(line, models);
+    if (read.text) lines.push(read);
   }
+  return compose(lines, []);
 }
 
-/** A crop frame cuts through the lines above and below the one that is wanted. */
-function withoutCutLines(lines: Line[]): Line[] {
-  const whole = lines.filter((line) => {
-    const marks = line.row.flatMap(marksOf);
-    return marks.filter((mark) => mark.isClipped).length <= marks.length / 2;
-  });
-  return whole.length > 0 ? whole : lines;
-}
+/** The first line of maths, after the words of the other lines. */
+function compose(lines: ReadLine[], doubts: string[]): Reading | undefined {
+  const worded = lines.filter((line) => !line.isMaths && hasWords(line.text)).sort(inReadingOrder);
+  const isQuestion = asksAboutNumber(lines.map((line) => line.text).join(' '));
+  const subject = isQuestion ? (lines.find((line) => !worded.includes(line)) ?? worded.at(-1)) : undefined;
+  const problem = lines.find((line) => line.isMaths) ?? subject;
+  if (!problem) return undefined;
 
-/** Undefined if no line is maths. Throws Unreadable as soon as there is more than one plain problem. */
-async function findProblem(lines: Line[], models: Models): Promise<Candidate | undefined> {
-  let problem: Candidate | undefined;
-  const others: Line[] = [];
-  let words = '';
-
-  for (const line of lines.sort((a, b) => widthOf(b) - widthOf(a)).slice(0, MOST_LINES)) {
-    const { text, row } = await readWording(line, models.wide);
-    const isFlat = row.every((item) => item.kind === 'glyph');
-    if (row.length === 0 || (isFlat && (isLabel(text) || (isDateOrPhone(text) && isTight(line))))) continue;
-    if (hasWords(text) || row.flatMap(glyphsOf).length > MOST_GLYPHS) {
-      if (!isFlat || mentionsMaths(text)) throw new Unreadable('maths among words');
-      words += text;
-      continue;
-    }
-    const candidate = { line, row: await nameGlyphs(row, models) };
-    if (isAnswerBlank(candidate.row)) continue;
-    if (mentionsMaths(text) || looksLikeMaths(candidate.row, line.size)) {
-      if (problem || lines.length > MOST_LINES) throw new Unreadable('more than one problem');
-      problem = candidate;
-    } else {
-      others.push(line);
-    }
-  }
-
-  if (!problem && mentionsMaths(words)) throw new Unreadable('a word problem');
-  if (others.some((other) => problem && mayBelong(other, problem))) throw new Unreadable('a loose part');
-  return problem;
-}
-
-/** Its dashes have no spaces round them. */
-const isTight = ({ row, size }: Line) =>
-  row.every((item, index) => item.kind !== 'glyph' || item.text !== '−' || widthOf(item) < 0.62 * size || index === 0);
-
-/** A digit, and something that is done to it. */
-function looksLikeMaths(row: Item[], size: number): boolean {
-  const spelling = row.flatMap(glyphsOf).map((glyph) => glyph.text ?? ' ');
-  const digits = row.filter((item) => item.kind === 'glyph' && /\d/.test(item.text ?? ''));
-  const hasPower = digits.some((digit) => digit.bottom < row[0]!.bottom - 0.3 * size);
-  const text = spelling.join('');
-  return (
-    /\d/.test(text) &&
-    (hasPower || row.some((item) => item.kind !== 'glyph') || /[+÷=√^]|[\w)][−/*x]+[\w(]|\d!$/.test(text))
+  const instruction = worded.filter((line) => line !== problem);
+  const others = lines.filter((line) => line !== problem && !worded.includes(line));
+  if (others.some((other) => other.isMaths)) doubts.push('more than one problem');
+  const loose = others.filter((other) => mayBelong(other, problem));
+  if (loose.length > 0) doubts.push('a loose part');
+  // A sum that is set in a column, or runs on to a second line, goes on with a sign.
+  const parts = [problem, ...loose].sort(inReadingOrder).map((line) => line.text);
+  const runsOn = parts.slice(1).every((part, index) => /^[+−×÷x=]/.test(part) || /[+−×÷=]$/.test(parts[index]!));
+  const legible = instruction.filter(
+    (line) => line.doubts.length === 0 || asksAboutNumber(`${line.text} ${problem.text}`),
   );
+  const words = legible.map((line) => line.text).join(' ');
+  const lead = !words || hasWords(problem.text.split(' ')[0]!) ? words : words.replace(/[.,:]?$/, ':');
+  const text = `${lead} ${runsOn ? parts.join(' ') : problem.text}`.trim();
+  doubts.push(...[problem, ...instruction].flatMap((line) => line.doubts));
+  // Alone in the picture, 275·6 is a product: a decimal would be no problem at all.
+  return { text, doubts: /^\d+( × \d+)+$/.test(text) ? doubts.filter((doubt) => doubt !== TIGHT_DOT) : doubts };
 }
 
-/** Whether another line could be a part of the problem. */
-function mayBelong(other: Line, { line, row }: Candidate): boolean {
-  if (overlapY(other, line) <= 0) return overlapX(other, line) > -line.size && -overlapY(other, line) < 1.5 * line.size;
+/** Such lines are read first, so that a page of prose or a grainy table cannot hide the maths. */
+const hasSign = ({ row }: Line) => row.some((item) => /[#=÷]/.test(symbolOf(item)) || isCross(item.mark));
+
+const inReadingOrder = (a: Line, b: Line) => (overlapY(a, b) > a.size / 2 ? a.left - b.left : centreY(a) - centreY(b));
+
+async function readLine(line: Line, models: Models): Promise<ReadLine> {
+  const doubts = line.isSoiled ? ['stray ink'] : [];
+  const doubt = (reason: string) => void doubts.push(reason);
+  const row = trimRow(await nameGlyphs(line.row, models), line.size, doubt);
+  const text = transcribe(row, doubt);
+
+  const figures = row.flatMap(glyphsOf).filter((glyph) => !/[−.,|]/.test(glyph.text));
+  const isLegible = figures.filter((glyph) => !glyph.isDoubtful).length > figures.length / 4;
+  const isDated = !row.some(isStack) && isDateOrPhone(text);
+  if (isDated) doubt('a date or a sum');
+  const mayHideSign = /\d/.test(text) && !hasWords(text) && figures.some((glyph) => glyph.isDoubtful);
+  // Badly read prose is full of crosses and digits.
+  const isGarbled = hasWords(text) && doubts.length > 3 && !hasSign(line);
+  const looksLikeMaths = row.some(isStack) || hasOperation(text) || mayHideSign;
+  const isMaths = looksLikeMaths && isLegible && !isGarbled && !(isDated && isTight(row, line.size));
+  return { ...line, text, doubts, isMaths };
+}
+
+/** Its dashes are hyphens, or have no spaces round them. */
+const isTight = (row: Item[], size: number) =>
+  row.every(
+    (item, index) =>
+      symbolOf(item) !== '−' || (row[index + 1]?.left ?? 0) - (row[index - 1]?.right ?? 0) - widthOf(item) < 0.7 * size,
+  );
+
+/** Whether a line that is neither maths nor words could be a part of the problem. */
+function mayBelong(other: ReadLine, problem: ReadLine): boolean {
+  const { size } = problem;
+  const goesOn = /^[+−×÷]/.test(problem.text);
   // A bare number far to the left numbers the question, unless the problem could go on from it.
-  return other.left > line.left || (row[0]?.kind === 'glyph' && /[+−÷]/.test(row[0].text ?? ''));
+  if (overlapY(other, problem) > 0.3 * size) return other.right > problem.left - size || /^[+×÷]/.test(problem.text);
+  const gap = -overlapY(other, problem);
+  // The frame cuts a neighbour's fraction off at its bar, and leaves a whole number at the picture's edge.
+  const isAtEdge = /^\w+$/.test(other.text) && other.row.flatMap(marksOf).every((mark) => mark.margin < 0.4 * size);
+  return overlapX(other, problem) > -size && gap < 1.5 * size && (goesOn || !isAtEdge || gap < 0.2 * size);
 }

@@ -6,12 +6,22 @@ import { STRIP_HEIGHT, type Strip } from './strip';
 /** A character, where its middle is along the strip, and how likely it is from 0 to 1. */
 export interface Character {
   text: string;
+  /** The likeliest of the look-alikes that `text` stands for. */
+  form: string;
   x: number;
   confidence: number;
 }
 
+export interface Recognised {
+  characters: Character[];
+  /** The likeliest character at each step where "nothing here" won. */
+  hunches: Character[];
+}
+
 /** Less likely classes than this are not added up. */
-const NEGLIGIBLE = 0.001;
+const NEGLIGIBLE = 0.0005;
+
+const likeliestFirst = (a: { likelihood: number }, b: { likelihood: number }) => b.likelihood - a.likelihood;
 
 export class Recogniser {
   private constructor(
@@ -26,7 +36,7 @@ export class Recogniser {
   }
 
   /** Characters that `fold` maps to the same text pool their likelihood. Spaces are left out. */
-  async read(strip: Strip, fold = (text: string) => text): Promise<Character[]> {
+  async read(strip: Strip, fold: (form: string) => string): Promise<Recognised> {
     const plane = strip.ink.map((ink) => 1 - 2 * Math.min(1, ink));
     const input = new Float32Array(3 * plane.length);
     for (const channel of [0, 1, 2]) input.set(plane, channel * plane.length);
@@ -34,23 +44,38 @@ export class Recogniser {
     const { data, dims } = outputs[this.session.outputNames[0]!]!;
     const [, steps = 0, classes = 0] = dims;
 
-    const characters: Character[] = [];
-    let previous = '';
+    const recognised: Recognised = { characters: [], hunches: [] };
+    let open: Character | undefined;
     for (let step = 0; step < steps; step++) {
-      const likelihoods = new Map<string, number>();
-      (data as Float32Array).subarray(step * classes, (step + 1) * classes).forEach((likelihood, index) => {
-        if (likelihood < NEGLIGIBLE) return;
-        const text = fold(this.alphabet[index]!.trim());
-        likelihoods.set(text, (likelihoods.get(text) ?? 0) + likelihood);
-      });
-      const [text, likelihood] = [...likelihoods].sort((a, b) => b[1] - a[1])[0] ?? ['', 0];
+      const { blank, best } = this.weigh((data as Float32Array).subarray(step * classes, (step + 1) * classes), fold);
+      const x = ((step + 0.5) * strip.width) / steps;
+      if (!best || best.likelihood < blank) {
+        if (best) recognised.hunches.push({ text: best.text, form: best.form, x, confidence: best.likelihood });
+        open = undefined;
+        continue;
+      }
       // Doubt over which step a character falls in is no doubt over what it is.
-      const confidence = likelihood / (1 - (likelihoods.get('') ?? 0));
-      const last = characters.at(-1);
-      if (text && text !== previous) characters.push({ text, x: ((step + 0.5) * strip.width) / steps, confidence });
-      else if (text && last) last.confidence = Math.max(last.confidence, confidence);
-      previous = text;
+      const confidence = best.likelihood / (1 - blank);
+      if (open?.text === best.text) open.confidence = Math.max(open.confidence, confidence);
+      else recognised.characters.push((open = { text: best.text, form: best.form, x, confidence }));
     }
-    return characters;
+    return recognised;
+  }
+
+  /** How likely it is that one step holds nothing, and the likeliest thing that it may hold. */
+  private weigh(likelihoods: Float32Array, fold: (form: string) => string) {
+    const forms: { form: string; likelihood: number }[] = [];
+    for (let index = 0; index < likelihoods.length; index++)
+      if (likelihoods[index]! > NEGLIGIBLE)
+        forms.push({ form: this.alphabet[index]!.normalize('NFKC').trim(), likelihood: likelihoods[index]! });
+
+    const pooled = new Map<string, { text: string; form: string; likelihood: number }>();
+    for (const { form, likelihood } of forms.sort(likeliestFirst)) {
+      const text = fold(form);
+      if (!pooled.has(text)) pooled.set(text, { text, form, likelihood: 0 });
+      pooled.get(text)!.likelihood += likelihood;
+    }
+    const best = [...pooled.values()].sort(likeliestFirst).find(({ text }) => text);
+    return { blank: pooled.get('')?.likelihood ?? 0, best };
   }
 }

@@ -1,188 +1,120 @@
-/** A row of named glyphs to one line of text. Whatever is not where print would put it makes the row unreadable. */
-import { centreX, centreY, heightOf, widthOf } from './box';
+/** A row of named glyphs to its likeliest line of text. Whatever is not where print would put it is a doubt. */
+import { follow, raisedRun, type Baseline } from './baseline';
+import { centreX, heightOf, widthOf } from './box';
 import { isTimes } from './crosses';
-import { typeSizeOf, type Glyph, type Item, type Stack } from './layout';
-import { boxOfPoints } from './mark';
-import { Unreadable } from './unreadable';
+import type { Doubt } from './doubt';
+import { isStack, spell, symbolOf, typeSizeOf, type Glyph, type Item } from './items';
+import { boxOfPoints, isClipped } from './mark';
+import { withDigitsTold } from './near-digits';
+import { pointToken } from './points';
+import { hasCloggedRoof } from './shapes';
+import { endsOperand, fraction, power, root, write, type Token } from './tokens';
 
-interface Token {
-  kind: 'number' | 'letter' | 'operator' | 'open' | 'close' | 'postfix' | 'fraction' | 'root';
-  text: string;
-}
+const KINDS: [RegExp, Token['kind']][] = [
+  [/\d/, 'number'],
+  [/[+−÷=/^<>±≤≥≠≈]/, 'operator'],
+  [/[√$£€]/, 'open'],
+  [/[%!°]/, 'postfix'],
+  [/[:;]/, 'stop'],
+];
 
-/** The line that the latest digit, letter or fraction stood on. Only a digit gives it exactly. */
-interface Baseline {
-  y: number;
-  size: number;
-  digit?: Glyph;
-}
-
-const SIGNS: Record<string, Token> = {
-  ...Object.fromEntries([...'+−÷=/^'].map((text) => [text, { kind: 'operator', text }])),
-  '*': { kind: 'operator', text: '×' },
-  '(': { kind: 'open', text: '(' },
-  '[': { kind: 'open', text: '(' },
-  ')': { kind: 'close', text: ')' },
-  ']': { kind: 'close', text: ')' },
-  '%': { kind: 'postfix', text: '%' },
-  '!': { kind: 'postfix', text: '!' },
-  '√': { kind: 'open', text: '√' },
-};
-const TIMES = SIGNS['*']!;
-const POWERS: Record<string, string> = { '2': '²', '3': '³' };
-const PLAIN = /^(\d+(\.\d+)?|[a-z])$/;
-const ONE_TERM = /^[\d.]*[a-z]?[²³]?$/;
-
-const endsOperand = (token: Token | undefined) => !!token && token.kind !== 'operator' && token.kind !== 'open';
-const bracket = (text: string, bare: RegExp) => (bare.test(text) ? text : `(${text})`);
-
-/** Throws Unreadable. */
-export function transcribe(row: Item[], isEquation: boolean): string {
+export function transcribe(items: Item[], doubt: Doubt): string {
+  const rowSize = typeSizeOf(items) || Math.max(...items.map(heightOf));
+  const row = withDigitsTold(items, rowSize);
   const tokens: Token[] = [];
-  const rowSize = typeSizeOf(row);
+  const opened: string[] = [];
   let baseline: Baseline | undefined;
 
-  for (let index = 0; index < row.length; index++) {
-    const item = row[index]!;
-    const last = tokens.at(-1);
-    const size = baseline?.size ?? rowSize;
-    const gap = index > 0 ? (item.left - row[index - 1]!.right) / size : 0;
+  function tokenOf(item: Item): Token | undefined {
+    if (item.kind === 'word') return { kind: 'word', text: item.text };
+    if (isStack(item)) {
+      const [first = '', second] = item.rows.map((inner) => transcribe(inner, doubt));
+      return item.kind === 'root' ? root(first, second) : fraction(first, second ?? '');
+    }
+    const { text } = item;
+    if (/[.,]/.test(text)) {
+      const point = pointToken(row, item, baseline ?? { y: item.bottom, size: rowSize }, doubt);
+      return point?.kind === 'operator' && !endsOperand(tokens.at(-1)) ? void doubt('a stray dot') : point;
+    }
+    if (/[:;]/.test(text) && !spell(row).includes('¶')) doubt('a ratio or a speck');
+    if (/[()|]/.test(text)) return bracketToken(item, opened, endsOperand(tokens.at(-1)), doubt);
+    if (text === '*' || (text === 'x' && baseline && isTimes(row, item, baseline, doubt)))
+      return { kind: 'operator', text: '×' };
+    return { kind: KINDS.find(([pattern]) => pattern.test(text))?.[1] ?? 'letter', text: text || '?' };
+  }
 
-    const raised = baseline && endsOperand(last) ? raisedRun(row.slice(index), baseline) : [];
+  for (let index = 0; index < row.length; index++) {
+    const [item, before, last] = [row[index]!, row[index - 1], tokens.at(-1)];
+    const size = baseline?.size ?? rowSize;
+    const gap = before ? (item.left - before.right) / size : 0;
+    checkInk(item, size, doubt);
+
+    const takesPower = endsOperand(last) || (last?.kind === 'word' && gap < 0.25);
+    const raised = baseline && takesPower ? raisedRun(row.slice(index), baseline) : [];
     if (raised.length > 0) {
-      if (gap > 0.5 || last?.kind === 'fraction') throw new Unreadable('a superscript on nothing');
-      const exponent = transcribe(raised, isEquation);
-      tokens.push({ kind: 'postfix', text: POWERS[exponent] ?? `^${bracket(exponent, PLAIN)}` });
+      if (/\d/.test(symbolOf(item)) && heightOf(item) > 1.1 * size && baseline?.digit) doubt('a subscript');
+      if (gap > 0.6 || last?.kind === 'fraction') doubt('a superscript on nothing');
+      if (symbolOf(item) === '0' && widthOf(item) > 0.8 * heightOf(item)) doubt('a degree sign or a power of 0');
+      tokens.push(power(transcribe(raised, doubt)));
       index += raised.length - 1;
       continue;
     }
 
-    let token: Token;
-    if (item.kind !== 'glyph') {
-      token = stackToken(item, isEquation);
-      if (item.kind === 'fraction') baseline = { y: centreY(item.mark) + 0.38 * size, size };
-      if (last?.kind === 'number' && item.kind === 'fraction' && gap < 0.7) {
-        tokens.push(mixedNumber(tokens.pop()!, token));
-        continue;
-      }
+    const token = tokenOf(item);
+    if (!token) continue;
+    if (token.kind !== 'operator') baseline = follow(baseline, item, size, doubt);
+    else if (gap > 0.6 + (1.5 * ((row[index + 1]?.left ?? Infinity) - item.right)) / size && endsOperand(last))
+      doubt('two problems side by side');
+
+    if (last?.kind === 'number' && token.kind === 'number') {
+      const areDigits = /\d\d/.test(symbolOf(before) + symbolOf(item));
+      if (areDigits && centreX(item) - centreX(before!) > 1.05 * size) doubt('a gap inside a number');
+      if (last.text.includes('.') && mayRecur(item, size)) doubt('a recurring decimal');
+      last.text += token.text;
+      if (/^0\d/.test(last.text)) doubt('a number that starts with 0');
+    } else if (last?.kind === 'number' && token.kind === 'fraction') {
+      const [, above, below] = /^\d+ (\d+)\/(\d+)$/.exec(`${last.text} ${token.text}`) ?? [];
+      if (!(Number(above) < Number(below)) || gap > 0.7) doubt('a mixed number or a product');
+      if (above) tokens.splice(-1, 1, { kind: 'fraction', text: `${last.text} ${token.text}` });
+      else tokens.push(token);
     } else {
-      const text = checkedText(item, size);
-      if (/\d/.test(text)) {
-        checkDigit(item, baseline, last?.kind === 'number' && /\d$/.test(last.text));
-        baseline = { y: item.bottom, size: heightOf(item), digit: item };
-        token = { kind: 'number', text };
-      } else if (text === '.' || text === ',') {
-        token = pointToken(item, row[index - 1], row[index + 1], size);
-      } else if (text === 'x' && isCrossTimes(row, index, baseline, isEquation)) {
-        token = TIMES;
-      } else if (/[a-z]/.test(text)) {
-        baseline = letterBaseline(item, baseline);
-        token = { kind: 'letter', text };
-      } else {
-        token = SIGNS[text] ?? unreadable('a sign that is not handled');
-      }
+      const followsFunction = last?.kind === 'postfix' && tokens.at(-2)?.kind === 'word';
+      if (endsOperand(last) && !followsFunction) checkProduct(token, gap, last!, doubt);
+      tokens.push(token);
     }
-
-    if (token.kind === 'number' && last?.kind === 'number') {
-      tokens[tokens.length - 1] = { kind: 'number', text: last.text + token.text };
-      continue;
-    }
-    if (endsOperand(last) && !['operator', 'close', 'postfix'].includes(token.kind)) {
-      if (token.kind === 'number' || token.kind === 'fraction') throw new Unreadable('a sign is missing');
-      if (gap > 0.6 && token.kind !== 'open') throw new Unreadable('a gap inside a term');
-      if (gap > 0.9) throw new Unreadable('a gap inside a term');
-    }
-    tokens.push(token);
   }
-  return tokens.map((token, index) => writeToken(token, tokens[index - 1], tokens[index + 1])).join('');
+  if (opened.length > 0) doubt('a bracket is missing');
+  return write(tokens);
 }
 
-function unreadable(doubt: string): never {
-  throw new Unreadable(doubt);
-}
-
-function checkedText(glyph: Glyph, size: number): string {
-  if (glyph.mark.isClipped) throw new Unreadable('cut off by the edge');
-  const soft = boxOfPoints(glyph.mark.points);
-  if (Math.max(glyph.left - soft.left, soft.right - glyph.right) > 0.45 * size)
-    throw new Unreadable('faint ink beside a glyph');
-  return glyph.text ?? unreadable('a glyph was not read');
-}
-
-/** The leading items that are a superscript. */
-function raisedRun(items: Item[], { y, size }: Baseline): Item[] {
-  const isRaised = (item: Item) => {
-    if (item.kind === 'glyph' && (item.text === '*' || item.text === '^')) return false;
-    const isDigit = item.kind === 'glyph' && /\d/.test(item.text ?? '');
-    return item.bottom < y - 0.25 * size && (isDigit || centreY(item) < y - 0.66 * size);
-  };
-  const end = items.findIndex((item) => !isRaised(item));
-  return end < 0 ? items : items.slice(0, end);
-}
-
-function isCrossTimes(row: Item[], index: number, baseline: Baseline | undefined, isEquation: boolean): boolean {
-  if (!baseline || raisedRun(row.slice(index + 1), baseline).length > 0) return false;
-  return isTimes(row, index, baseline.size, isEquation);
-}
-
-/** Digits on one line match in height and foot, and those of one number are evenly spaced. */
-function checkDigit(digit: Glyph, baseline: Baseline | undefined, continuesNumber: boolean): void {
-  if (widthOf(digit) < 0.2 * heightOf(digit)) throw new Unreadable('a stroke that may not be a 1');
-  if (!baseline?.digit) return;
-  const { y, size } = baseline;
-  const distance = (centreX(digit) - centreX(baseline.digit)) / size;
-  if (Math.abs(heightOf(digit) / size - 1) > 0.14 || Math.abs(digit.bottom - y) / size > 0.12 + 0.02 * distance)
-    throw new Unreadable('a digit out of line');
-  if (continuesNumber && distance > 1.05) throw new Unreadable('a gap inside a number');
-}
-
-function letterBaseline(letter: Glyph, baseline: Baseline | undefined): Baseline {
-  const height = heightOf(letter);
-  const own = /[gpqy]/.test(letter.text ?? '')
-    ? { y: letter.bottom - 0.3 * height, size: height }
-    : { y: letter.bottom, size: /[bdfhkt]/.test(letter.text ?? '') ? height : height / 0.72 };
-  if (!baseline?.digit) return own;
-  if (Math.abs(own.y - baseline.y) > 0.36 * baseline.size) throw new Unreadable('a letter out of line');
-  return baseline;
-}
-
-/** A dot or a comma at the foot of a digit belongs to a number. A dot at half height multiplies. */
-function pointToken(point: Glyph, before: Item | undefined, after: Item | undefined, size: number): Token {
-  if (!after) throw new Unreadable('a stray dot');
-  const lift = (after.bottom - point.bottom) / size;
-  const gap = (after.left - point.right) / size;
-  const isDigitNext = after.kind === 'glyph' && /\d/.test(after.text ?? '');
-  if (isDigitNext && lift < 0.12 && gap < 0.55) {
-    const text = lift < -0.11 ? ',' : '.';
-    if (text !== point.text && (text === ',' ? lift > -0.15 : lift < -0.06)) throw new Unreadable('a dot or a comma');
-    return { kind: 'number', text };
+/** Keeps `opened`, the brackets that are still to be closed. */
+function bracketToken({ text, forms }: Glyph, opened: string[], isAfterOperand: boolean, doubt: Doubt): Token {
+  if (text === '(' || (text === '|' && !(isAfterOperand && opened.at(-1) === '|'))) {
+    opened.push(forms.includes('[') && !forms.includes('(') ? '[' : text);
+    return { kind: 'open', text: opened.at(-1)! };
   }
-  // Set tight between digits, a raised dot is also the British decimal point.
-  const isOperandNext = after.kind !== 'glyph' || /[\da-z([]/.test(after.text ?? '');
-  const isMidway = !!before && point.left - before.right > 0.6 * gap * size && gap > (isDigitNext ? 0.35 : 0.2);
-  if (point.text === '.' && lift > 0.2 && isOperandNext && isMidway) return TIMES;
-  throw new Unreadable('a stray dot');
+  const opener = opened.pop();
+  if (!opener || (opener === '|') !== (text === '|')) doubt('a bracket is missing');
+  return { kind: 'close', text: opener === '[' ? ']' : text };
 }
 
-function stackToken(stack: Stack, isEquation: boolean): Token {
-  if (stack.mark.isClipped) throw new Unreadable('cut off by the edge');
-  const [above = '', below = ''] = stack.rows.map((row) => transcribe(row, isEquation));
-  if (stack.kind === 'root') return { kind: 'root', text: `√(${above})` };
-  return { kind: 'fraction', text: `${bracket(above, ONE_TERM)}/${bracket(below, PLAIN)}` };
+/** The recognisers pass over a dot or a bar on top of a digit, but it makes the digit taller. */
+const mayRecur = (digit: Item, size: number) => heightOf(digit) > Math.max(1.08 * size, size + 2.5);
+
+function checkInk(item: Item, size: number, doubt: Doubt): void {
+  // A bracket or a tail that the frame shaves is still what it was.
+  if (isClipped(item.mark) && !/[()gpqy¶]/.test(symbolOf(item))) doubt('cut off by the edge');
+  if (item.kind === 'root' && hasCloggedRoof(item.mark)) doubt('something touches a radical');
+  if (item.kind !== 'glyph') return;
+  if (item.isDoubtful) doubt('a glyph was not read');
+  const soft = boxOfPoints(item.mark.points);
+  if (Math.max(item.left - soft.left, soft.right - item.right) > 0.45 * size) doubt('faint ink beside a glyph');
 }
 
-function mixedNumber(whole: Token, fraction: Token): Token {
-  const [, above, below] = /^\d+ (\d+)\/(\d+)$/.exec(`${whole.text} ${fraction.text}`) ?? [];
-  if (!(Number(above) < Number(below))) throw new Unreadable('a mixed number or a product');
-  return { kind: 'close', text: `(${whole.text} + ${fraction.text})` };
-}
-
-function writeToken(token: Token, before: Token | undefined, after: Token | undefined): string {
-  if (token.kind === 'operator')
-    return endsOperand(before) && !'/^'.includes(token.text) ? ` ${token.text} ` : token.text;
-  if (token.kind === 'number' && /^0\d/.test(token.text)) throw new Unreadable('a number that starts with 0');
-  if (token.kind !== 'fraction') return token.text;
-  const isLoose = (other: Token | undefined) => !other || (other.kind === 'operator' && '+−×='.includes(other.text));
-  const isBare = (isLoose(before) || before?.text === '(') && (isLoose(after) || after?.text === ')');
-  return isBare ? token.text : `(${token.text})`;
+/** `token` follows an operand, `gap` digit heights away. If it starts another, the two must look like one term. */
+function checkProduct({ kind }: Token, gap: number, last: Token, doubt: Doubt): void {
+  if (kind === 'number' || kind === 'fraction') doubt('a sign is missing');
+  // Brackets and fractions bring room of their own.
+  const widest = 0.6 + 0.3 * [kind, last.kind].filter((each) => /open|close|fraction/.test(each)).length;
+  if (['letter', 'root', 'open'].includes(kind) && gap > widest) doubt('a gap inside a term');
 }

@@ -1,83 +1,62 @@
-/** A vision model behind a llama.cpp server, with the built-in solver as its examiner. */
-import { create } from 'axios';
-import { z } from 'zod';
-
-import { solutionSchema, type SolveReply } from '@/lib/solve/reply';
+/** A vision model, with the built-in solver as its examiner and its stand-by. */
+import { wordsAndFormulas } from '@/lib/solve/formulas';
+import type { Solution, SolveReply } from '@/lib/solve/reply';
 
 import { isSameAnswer } from '../maths/same-answer';
 import { solveText } from '../maths/solve-text';
-import { toSharp, type Picture } from '../picture';
 import { Refusal } from '../refusal';
+import type { AskModel } from './llama';
 import type { Solver } from './solver';
 
-const PROMPT = `The picture may show one maths problem, printed or handwritten. Reply in JSON.
-Set "verdict" to "no_math" if it shows none, "unsupported" if you cannot read or solve it with confidence, else "solved".
-"problemText" is the problem on one line in plain text, with no LaTeX. Write a stacked fraction as (x + 7)/2.
-"steps" are short sentences, one for each step of the working.
-"answer" is exact, in the style of: 14; 57/56; x = 37/9; x = 1 + √(2) or x = 1 − √(2); No real solution; Any number.
-Unless the verdict is "solved", leave the other fields empty.`;
+/** The share of the time left that the model gets. With an answer in hand, the rest is saved for those in the queue. */
+const TIME_SHARE = { toConfirm: 0.5, toSolve: 0.9 };
 
-const verdictSchema = z.object({
-  verdict: z.enum(['solved', 'no_math', 'unsupported']),
-  problemText: z.string().max(600),
-  steps: z.array(z.string().max(400)).max(20),
-  answer: z.string().max(200),
-});
+const isSolved = (reply: SolveReply): reply is Solution => !('error' in reply);
 
-const completionSchema = z.object({
-  choices: z.tuple([z.object({ finish_reason: z.literal('stop'), message: z.object({ content: z.string() }) })]),
-});
-
-const UNSUPPORTED = { error: 'unsupported' } as const;
-
-export function visionSolver(llamaUrl: string, builtIn: Solver): Solver {
-  const client = create({ baseURL: llamaUrl, proxy: false, maxRedirects: 0, maxContentLength: 1_000_000 });
-
-  async function ask(picture: Picture, signal: AbortSignal): Promise<SolveReply> {
-    const url = `data:image/jpeg;base64,${(await toSharp(picture).jpeg({ quality: 90 }).toBuffer()).toString('base64')}`;
-    const content = [
-      { type: 'text', text: PROMPT },
-      { type: 'image_url', image_url: { url } },
-    ];
-    const request = {
-      messages: [{ role: 'user', content }],
-      temperature: 0,
-      max_tokens: 1500,
-      response_format: { type: 'json_schema', json_schema: { name: 'verdict', schema: z.toJSONSchema(verdictSchema) } },
-    };
-    const response = await client.post('/v1/chat/completions', request, { signal }).catch(() => {
-      throw new Refusal(503, 'model_unavailable', 'The vision model did not answer. Try again in a moment.');
-    });
-    return readCompletion(response.data);
-  }
-
+export function visionSolver(askModel: AskModel, builtIn: Solver): Solver {
   return {
-    async solve(picture, signal) {
-      const ours = await builtIn.solve(picture, signal);
-      return examine(await ask(picture, signal), ours);
+    ...builtIn,
+    async solve(problem, deadline) {
+      const isTyped = typeof problem === 'string';
+      const ours = await builtIn.solve(problem, deadline);
+      // A typed line cannot have been misread.
+      if (isTyped && isSolved(ours)) return ours;
+
+      const share = isSolved(ours) ? TIME_SHARE.toConfirm : TIME_SHARE.toSolve;
+      const model = await askModel(problem, deadline.signal, share * deadline.msLeft());
+      if (!model) {
+        if (isSolved(ours) || (!isTyped && ours.reading)) return ours;
+        throw new Refusal(503, 'model_unavailable', 'The vision model did not answer. Try again in a moment.');
+      }
+      if (isTyped) return isSolved(model) ? examine({ ...model, problemText: problem }) : ours;
+      if (isSolved(model)) return examine(model, isSolved(ours) ? ours : undefined);
+      return isSolved(ours) || (ours.reading && !model.reading) ? ours : model;
     },
-    close: () => builtIn.close(),
   };
 }
 
-/** A reply that is cut off or breaks the schema is no solution. */
-function readCompletion(body: unknown): SolveReply {
-  try {
-    const [{ message }] = completionSchema.parse(body).choices;
-    const { verdict, ...solution } = verdictSchema.parse(JSON.parse(message.content));
-    if (verdict !== 'solved') return { error: verdict };
-    return solutionSchema.parse({ ...solution, problemText: solution.problemText.replace(/\s+/g, ' ').trim() });
-  } catch {
-    return UNSUPPORTED;
-  }
+/** The model's answer must match the rules' answer to its own transcript, and to our reading of the picture. */
+function examine(model: Solution, ours?: Solution): SolveReply {
+  const transcribed = solveText(model.problemText) ?? solveOnlyFormula(model.problemText);
+  // LaTeX, which the prompt forbids, would hide even a plain sum from the rules.
+  const evadesChecks = !ours && model.problemText.includes('\\');
+  if (!evadesChecks && [transcribed, ours].every((check) => !check || isSameAnswer(check.answer, model.answer)))
+    return model;
+  // Both read the same problem, so only the model's working was wrong.
+  if (transcribed && ours && isSameAnswer(transcribed.answer, ours.answer)) return ours;
+  return { error: 'unsupported', reading: model.problemText };
 }
 
-/** The model's answer must match the rules' answer to its own transcript, and to our reading of the picture. */
-function examine(model: SolveReply, ours: SolveReply): SolveReply {
-  if ('error' in model) return 'error' in ours ? model : ours;
-  const transcribed = solveText(model.problemText);
-  const checks = [transcribed, 'error' in ours ? undefined : ours];
-  if (checks.every((check) => !check || isSameAnswer(check.answer, model.answer))) return model;
-  // Both read the same problem, so only the model's working was wrong.
-  return transcribed && 'answer' in ours && isSameAnswer(transcribed.answer, ours.answer) ? ours : UNSUPPORTED;
+/**
+ * The solution of the one sum or equation among words that the rules do not know. The words may ask for something
+ * else, so it can put the model's answer in doubt, but is never served.
+ */
+function solveOnlyFormula(problemText: string): Solution | undefined {
+  const [formula, ...others] = wordsAndFormulas(problemText).filter(
+    (piece) => /[-−+×*÷=^²³√]|\d ?x ?\d/.test(piece) && /\d/.test(piece),
+  );
+  if (!formula || others.length > 0) return undefined;
+  const questionNumber = /^\(?\w{1,3}\) /;
+  const blankOrPunctuation = / ?= ?([?_□…(].*)?$|[.,:;?]$/;
+  return solveText(formula) ?? solveText(formula.replace(questionNumber, '').replace(blankOrPunctuation, ''));
 }

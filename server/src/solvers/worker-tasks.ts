@@ -17,6 +17,10 @@ export async function warmUp(): Promise<void> {
 
 export async function solve(picture: Picture): Promise<SolveReply> {
   const reading = await readProblem(picture, await models());
-  if ('error' in reading) return { error: reading.error };
-  return solveText(reading.text) ?? { error: 'unsupported' };
+  if (!reading) return { error: 'no_math' };
+  return reading.doubts.length > 0 ? { error: 'unsupported', reading: reading.text } : solveTyped(reading.text);
+}
+
+export function solveTyped(text: string): SolveReply {
+  return solveText(text) ?? { error: 'unsupported', reading: text };
 }
