@@ -1,13 +1,32 @@
 import type { Failure } from '@/lib/scan/failure';
-import type { ScanRecord, Standing } from '@/lib/scan/record';
+import type { ScanQuestion, ScanRecord } from '@/lib/scan/record';
 
 import { inTransaction, withDatabase } from './database';
 
 /** `steps` and `failure` are JSON. The columns that a status has no use for are null. */
-type Row = Pick<ScanRecord, 'id' | 'image' | 'imageThumb' | 'createdAt' | 'status'> &
+type Row = Pick<ScanRecord, 'id' | 'createdAt' | 'status'> &
+  Record<'image' | 'imageThumb' | 'typedText', string | null> &
   Record<'problemText' | 'steps' | 'answer' | 'failure', string>;
 
-function toRecord({ status, problemText, steps, answer, failure, ...scan }: Row): ScanRecord {
+function toRecord({
+  id,
+  createdAt,
+  image,
+  imageThumb,
+  typedText,
+  status,
+  problemText,
+  steps,
+  answer,
+  failure,
+}: Row): ScanRecord {
+  const scan = {
+    id,
+    createdAt,
+    image: image ?? undefined,
+    imageThumb: imageThumb ?? undefined,
+    typedText: typedText ?? undefined,
+  };
   return status === 'done'
     ? { ...scan, status, solution: { problemText, steps: JSON.parse(steps) as string[], answer } }
     : { ...scan, status: 'failed', failure: JSON.parse(failure) as Failure };
@@ -25,28 +44,30 @@ export function recoverScans(): Promise<ScanRecord[]> {
   });
 }
 
-export const insertPendingScan = ({ id, image, imageThumb, createdAt }: ScanRecord) =>
+export const insertPendingScan = ({ id, image, imageThumb, typedText, createdAt }: ScanQuestion) =>
   withDatabase((db) =>
-    db.runAsync("INSERT INTO scans (id, image, imageThumb, createdAt, status) VALUES (?, ?, ?, ?, 'pending')", [
-      id,
-      image,
-      imageThumb,
-      createdAt,
-    ]),
+    db.runAsync(
+      "INSERT INTO scans (id, image, imageThumb, typedText, createdAt, status) VALUES (?, ?, ?, ?, ?, 'pending')",
+      [id, image ?? null, imageThumb ?? null, typedText ?? null, createdAt],
+    ),
   );
 
 /** A scan that has been deleted stays deleted. */
-export function updateScan(id: string, standing: Standing) {
-  const solution = standing.status === 'done' ? standing.solution : undefined;
+export function updateScan(scan: ScanRecord) {
+  const solution = scan.status === 'done' ? scan.solution : undefined;
   return withDatabase((db) =>
-    db.runAsync('UPDATE scans SET status = ?, problemText = ?, steps = ?, answer = ?, failure = ? WHERE id = ?', [
-      standing.status,
-      solution?.problemText ?? null,
-      solution ? JSON.stringify(solution.steps) : null,
-      solution?.answer ?? null,
-      standing.status === 'failed' ? JSON.stringify(standing.failure) : null,
-      id,
-    ]),
+    db.runAsync(
+      'UPDATE scans SET typedText = ?, status = ?, problemText = ?, steps = ?, answer = ?, failure = ? WHERE id = ?',
+      [
+        scan.typedText ?? null,
+        scan.status,
+        solution?.problemText ?? null,
+        solution ? JSON.stringify(solution.steps) : null,
+        solution?.answer ?? null,
+        scan.status === 'failed' ? JSON.stringify(scan.failure) : null,
+        scan.id,
+      ],
+    ),
   );
 }
 

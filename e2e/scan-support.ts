@@ -55,3 +55,16 @@ export async function look(upload, points = []) {
   });
   return { width, height, format, colours };
 }
+
+export const middleOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+
+export async function dragFrom(page, { x, y }, dx, dy) {
+  await expect(page.getByTestId('tap-cover')).toHaveCount(0);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + dx, y + dy, { steps: 4 });
+  await page.mouse.up();
+}
+
+export const drag = async (page, testId, dx, dy) =>
+  dragFrom(page, middleOf(await page.getByTestId(testId).boundingBox()), dx, dy);

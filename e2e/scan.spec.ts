@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { chooseFile, drawn, look, openScan, pick, printed, test } from './scan-support';
+import { chooseFile, drag, drawn, look, openScan, pick, printed, test } from './scan-support';
 import { button, deleteAllData, inspect, tap } from './support';
 
 const PROBLEM = printed('2x + 3 = 11');
@@ -22,16 +22,8 @@ async function send(page, standIn) {
   return standIn.uploads.at(-1);
 }
 
-async function drag(page, testId, dx, dy) {
-  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + dx, y + height / 2 + dy, { steps: 4 });
-  await page.mouse.up();
-}
-
 test('without premium, every scan route shows the Paywall', async ({ page }) => {
-  for (const route of ['', '/past', '/some-id']) {
+  for (const route of ['', '/past', '/type', '/some-id']) {
     await page.goto(`/tools/scan${route}`);
     await expect(button(page, 'Start 3-day free trial')).toBeVisible();
   }
@@ -160,7 +152,7 @@ test.describe('with a camera', () => {
       ['no_math', 'No maths problem found'],
       [[415, { error: 'not_an_image', message: 'The file is not a picture.' }], 'The file is not a picture.'],
       [[200, '<html>'], 'reply could not be read'],
-      [[200, { error: 'unsupported' }], 'a linear or quadratic equation'],
+      [[200, { error: 'unsupported' }], 'This problem could not be read'],
     ]) {
       standIn.reply = reply;
       await tap(page, 'Retry');
@@ -197,7 +189,7 @@ test.describe('with a camera', () => {
   test('past scans can be deleted, one by one or with all data', async ({ page, standIn }) => {
     await pick(page, PROBLEM);
     await send(page, standIn);
-    await tap(page, 'New scan');
+    await tap(page, 'New photo');
     standIn.reply = 'no_math';
     await pick(page, printed('Lunch menu'));
     await tap(page, 'Send');

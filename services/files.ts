@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** Where expo-camera, expo-image-picker and expo-image-manipulator leave their output, in the cache. */
 const SCRATCH_FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
+/** `plugins/with-no-photo-backup.js` keeps the folder of this name out of iOS backups. */
 const folder = () => new Directory(Paths.document, 'files');
 
 function remove(entry: File | Directory): void {
@@ -37,6 +38,7 @@ export async function deleteScratchFiles(): Promise<void> {
 }
 
 export async function deleteAllFiles(): Promise<void> {
-  remove(folder());
+  // The folder itself stays, since a new one would be backed up on iOS until the next launch.
+  if (folder().exists) folder().list().forEach(remove);
   await deleteScratchFiles();
 }

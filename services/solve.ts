@@ -3,17 +3,21 @@ import Constants from 'expo-constants';
 import { z } from 'zod';
 
 import { reasonForStatus, type Failure } from '@/lib/scan/failure';
-import type { Outcome } from '@/lib/scan/record';
-import { solveReplySchema } from '@/lib/solve/reply';
+import type { SolutionOrFailure } from '@/lib/scan/record';
+import { solveReplySchema, type SolveReply } from '@/lib/solve/reply';
 
 const TIMEOUT_MS = 30_000;
 const DEV_PORT = 8787;
 
-/** Without the build setting: the machine that serves the bundle. */
-function serverAddress(): string {
+/** Without the build setting, a development build uses the machine that serves its bundle, and a release has none. */
+function serverAddress(): string | undefined {
+  if (process.env.EXPO_PUBLIC_SOLVE_URL) return process.env.EXPO_PUBLIC_SOLVE_URL;
+  if (!__DEV__) return undefined;
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? '127.0.0.1'}`);
-  return process.env.EXPO_PUBLIC_SOLVE_URL || `http://${hostname}:${DEV_PORT}`;
+  return `http://${hostname}:${DEV_PORT}`;
 }
+
+export const isScanSetUp = () => serverAddress() !== undefined;
 
 const refusalSchema = z.object({ message: z.string().min(1).max(300) });
 
@@ -24,26 +28,36 @@ function failureOf(error: unknown): Failure {
   return { reason: reasonForStatus(status), message: refusalSchema.safeParse(data).data?.message };
 }
 
-/** Never rejects. `onProgress` gets the share of the upload that is done. */
+const failed = (failure: Failure) => ({ status: 'failed', failure }) as const;
+
+function readReply(reply: SolveReply | undefined, wasTyped: boolean): SolutionOrFailure {
+  if (!reply) return failed({ reason: 'malformed' });
+  if (!('error' in reply)) return { status: 'done', solution: reply };
+  if (wasTyped) return failed({ reason: 'unsolved' });
+  return failed(reply.reading ? { reason: 'doubtful', reading: reply.reading } : { reason: reply.error });
+}
+
+/** `problem` is a JPEG or a typed line. Never rejects. `onProgress` gets the share of the upload that is done. */
 export async function requestSolution(
-  image: Blob,
+  problem: Blob | string,
   installId: string,
   onProgress: (share: number) => void,
-): Promise<Outcome> {
+): Promise<SolutionOrFailure> {
+  const baseURL = serverAddress();
+  if (!baseURL) return failed({ reason: 'not_set_up' });
+  const isTyped = typeof problem === 'string';
   const form = new FormData();
   form.append('installId', installId);
-  form.append('image', image);
+  form.append(isTyped ? 'text' : 'image', problem);
   try {
     const { data } = await axios.post<unknown>('/solve', form, {
-      baseURL: serverAddress(),
+      baseURL,
       timeout: TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
     });
-    const reply = solveReplySchema.safeParse(data).data;
-    if (reply && !('error' in reply)) return { status: 'done', solution: reply };
-    return { status: 'failed', failure: { reason: reply?.error ?? 'malformed' } };
+    return readReply(solveReplySchema.safeParse(data).data, isTyped);
   } catch (error) {
-    return { status: 'failed', failure: failureOf(error) };
+    return failed(failureOf(error));
   }
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Dialog } from '@/components/Dialog';
-import { BlankSlate } from '@/components/BlankSlate';
-import { Txt } from '@/components/Txt';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Dialog } from '@/components/overlays/Dialog';
 
 export function CameraDenied({ onPick }: { onPick: () => void }) {
   const [isExplaining, setExplaining] = useState(false);

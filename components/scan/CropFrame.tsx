@@ -14,7 +14,7 @@ export const placeCrop = ({ left, top, right, bottom }: Crop) => ({
   bottom: percent(1 - bottom),
 });
 
-/** Outlines a part of its parent and dims the rest. */
+/** Outlines a part of its parent, from the outside, and dims the rest. */
 export function CropFrame({ crop }: { crop: Crop }) {
   const outside = [
     { left: 0, right: 1, top: 0, bottom: crop.top },
@@ -27,7 +27,9 @@ export function CropFrame({ crop }: { crop: Crop }) {
       {outside.map((part, index) => (
         <View key={index} style={[placeCrop(part), styles.shade]} />
       ))}
-      <View testID="crop-frame" style={[placeCrop(crop), styles.outline]} />
+      <View testID="crop-frame" style={placeCrop(crop)}>
+        <View style={styles.outline} />
+      </View>
     </View>
   );
 }
@@ -35,5 +37,5 @@ export function CropFrame({ crop }: { crop: Crop }) {
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   shade: { backgroundColor: `${DISPLAY.displayStart}99` },
-  outline: { borderWidth: 2, borderColor: DISPLAY.onDisplay },
+  outline: { position: 'absolute', inset: -2, borderWidth: 2, borderColor: DISPLAY.onDisplay },
 });

@@ -1,102 +1,121 @@
-import { useRef, useState } from 'react';
-import { Image, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { useRef } from 'react';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  type PanGestureActiveEvent,
+} from 'react-native-gesture-handler';
 
-import { useLook } from '@/components/use-look';
-import { CORNER, TOUCH_TARGET, type Palette } from '@/constants/tokens';
-import { dragCrop, fitInside, type Corner, type Crop, type Size } from '@/lib/scan/crop';
+import { useLook } from '@/components/hooks/use-look';
+import { CORNER, type Palette } from '@/constants/tokens';
+import type { Size } from '@/lib/scan/crop';
+import {
+  between,
+  centreOf,
+  CORNERS,
+  cropOf,
+  drag,
+  GRIP_SIZE,
+  gripAt,
+  holdAt,
+  sizeOf,
+  zoomAt,
+  type Hold,
+  type Layout,
+  type Point,
+  type Rect,
+} from '@/lib/scan/framing';
+import type { Photo } from '@/services/photos';
 
-import { CropFrame, placeCrop } from './CropFrame';
-import { Stage } from './Stage';
-import type { Draft } from './use-draft';
+import { CropFrame } from './CropFrame';
 
-const CORNERS: Corner[] = [
-  ['top', 'left'],
-  ['top', 'right'],
-  ['bottom', 'left'],
-  ['bottom', 'right'],
-];
-
-interface GripProps extends ViewProps {
-  crop: Crop;
-  corner?: Corner;
-  shown: Size;
-  onCrop: (crop: Crop) => void;
+interface Props {
+  photo: Photo;
+  stage: Size;
+  layout: Layout;
+  onChange: (change: (layout: Layout) => Layout) => void;
 }
 
-/** A view that drags one corner of the frame, or all of it. */
-function Grip({ crop, corner, shown, onCrop, ...view }: GripProps) {
-  const start = useRef({ crop, pageX: 0, pageY: 0 });
-  const hold = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
-    start.current = { crop, pageX, pageY };
+/** One finger drags a grip, the frame or the photo. Two fingers zoom and pan the photo. */
+function useFramingGesture({ layout, onChange }: Props) {
+  const grab = useRef<{ hold: Hold; at: Point; layout: Layout }>(undefined);
+  const follow = (finger: PanGestureActiveEvent) => {
+    if (finger.numberOfPointers > 1) grab.current = undefined;
+    const from = grab.current;
+    onChange((now) =>
+      from
+        ? drag(from.layout, from.hold, between(from.at, finger))
+        : drag(now, 'photo', { x: finger.changeX, y: finger.changeY }),
+    );
   };
-  const move = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) => {
-    const from = start.current;
-    onCrop(dragCrop(from.crop, { corner, dx: pageX - from.pageX, dy: pageY - from.pageY }, shown));
-  };
-  return (
-    <View
-      {...view}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={hold}
-      onResponderMove={move}
-    />
-  );
+  const pan = usePanGesture({
+    minDistance: 0,
+    averageTouches: true,
+    disableReanimated: true,
+    onBegin: ({ x, y }) => {
+      grab.current = { hold: holdAt(layout, { x, y }), at: { x, y }, layout };
+    },
+    onActivate: follow,
+    onUpdate: follow,
+  });
+  const pinch = usePinchGesture({
+    disableReanimated: true,
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      grab.current = undefined;
+      onChange((now) => zoomAt(now, scaleChange, { x: focalX, y: focalY }));
+    },
+  });
+  return useSimultaneousGestures(pan, pinch);
 }
 
-interface Props extends Draft {
-  isBusy: boolean;
-  onCrop: (crop: Crop) => void;
+/** A phone decodes a picture at the size of its view, so the view keeps the photo's own size and is scaled. */
+function placePhoto(photo: Size, picture: Rect) {
+  const width = photo.width / PixelRatio.get();
+  const height = photo.height / PixelRatio.get();
+  const { x, y } = between({ x: width / 2, y: height / 2 }, centreOf(picture));
+  const transform = [{ translateX: x }, { translateY: y }, { scale: sizeOf(picture).width / width }];
+  return { position: 'absolute' as const, width, height, transform };
 }
 
-/** The whole photo, under a frame that can be moved and resized. */
-export function Cropper({ photo, crop, isBusy, onCrop }: Props) {
+/** The photo under its frame, with a grip outside each corner. */
+export function Cropper(props: Props) {
+  const { photo, stage, layout } = props;
   const [styles] = useLook(paint);
-  const [stage, setStage] = useState<Size>();
-  // The margin keeps the grips inside the stage.
-  const shown =
-    stage?.width && fitInside(photo, { width: stage.width - TOUCH_TARGET, height: stage.height - TOUCH_TARGET });
+  const gesture = useFramingGesture(props);
   return (
-    <Stage isBusy={isBusy} onSize={setStage}>
-      {!!shown && (
-        <View style={styles.centre}>
-          <View style={styles.board}>
-            <View style={shown}>
-              <Image accessible aria-label="Your photo" source={{ uri: photo.uri }} style={shown} />
-              <CropFrame crop={crop} />
-              <Grip crop={crop} shown={shown} onCrop={onCrop} style={placeCrop(crop)} />
-            </View>
-            {CORNERS.map((corner) => (
-              <Grip
-                key={corner.join()}
-                testID={`crop-${corner.join('-')}`}
-                {...{ crop, corner, shown, onCrop }}
-                style={[styles.grip, { top: crop[corner[0]] * shown.height, left: crop[corner[1]] * shown.width }]}
-              >
-                <View style={styles.knob} />
-              </Grip>
-            ))}
-          </View>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={gesture}>
+        <View testID="crop-stage" collapsable={false} style={styles.surface}>
+          <Image
+            accessible
+            aria-label="Your photo"
+            source={{ uri: photo.uri }}
+            resizeMethod="none"
+            style={placePhoto(photo, layout.picture)}
+          />
+          <CropFrame crop={cropOf(layout.frame, { left: 0, top: 0, right: stage.width, bottom: stage.height })} />
+          {CORNERS.map((corner) => {
+            const { x, y } = gripAt(layout.frame, corner);
+            const name = `crop-${corner.join('-')}`;
+            return <View key={name} testID={name} style={[styles.grip, { left: x, top: y }]} />;
+          })}
         </View>
-      )}
-    </Stage>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
 const paint = (palette: Palette) =>
   StyleSheet.create({
-    centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
-    board: { padding: TOUCH_TARGET / 2 },
+    surface: { flex: 1, overflow: 'hidden' },
     grip: {
       position: 'absolute',
-      width: TOUCH_TARGET,
-      height: TOUCH_TARGET,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    knob: {
-      width: 20,
-      height: 20,
+      width: GRIP_SIZE,
+      height: GRIP_SIZE,
+      margin: -GRIP_SIZE / 2,
       borderRadius: CORNER.round,
       borderWidth: 3,
       borderColor: palette.onDisplay,

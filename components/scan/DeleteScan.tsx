@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { IconButton } from '@/components/IconButton';
-import { usePalette } from '@/components/use-look';
+import { IconButton } from '@/components/controls/IconButton';
+import { usePalette } from '@/components/hooks/use-look';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import type { ScanRecord } from '@/lib/scan/record';
 import { forgetScan } from '@/store/scans';
 
@@ -24,7 +24,7 @@ export function DeleteScan({ scan, spoken, onDeleted }: Props) {
       {isAsking && (
         <ConfirmDialog
           question="Delete this scan?"
-          detail="Its photo is deleted too. This cannot be undone."
+          detail={`${scan.image ? 'Its photo is deleted too. ' : ''}This cannot be undone.`}
           action="Delete"
           onConfirm={forget}
           onClose={() => setAsking(false)}

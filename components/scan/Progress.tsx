@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Panel } from '@/components/Panel';
-import { Txt } from '@/components/Txt';
-import { usePalette } from '@/components/use-look';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { usePalette } from '@/components/hooks/use-look';
 
 export function Progress({ uploaded }: { uploaded: number }) {
   const palette = usePalette();

@@ -1,44 +1,43 @@
 import { router } from 'expo-router';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Panel } from '@/components/Panel';
-import { Txt } from '@/components/Txt';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Tap } from '@/components/controls/Tap';
 import { PRESSED, SPACE } from '@/constants/tokens';
 import { describeFailure } from '@/lib/scan/failure';
-import type { ScanRecord } from '@/lib/scan/record';
+import { problemOf, type ScanRecord } from '@/lib/scan/record';
 import { writeDateTime } from '@/services/locale';
 
 import { DeleteScan } from './DeleteScan';
+import { solutionRoute } from './routes';
 import { StoredPicture } from './StoredPicture';
 
-function titleOf(scan: ScanRecord): string {
-  if (scan.status === 'done') return scan.solution.problemText;
-  return scan.status === 'failed' ? describeFailure(scan.failure).title : 'Solving…';
+function verdictOf(scan: ScanRecord) {
+  if (scan.status === 'failed') return describeFailure(scan.failure);
+  return { title: scan.status === 'done' ? scan.solution.answer : 'Solving…', tone: 'accent' } as const;
 }
 
 export function ScanRow({ scan }: { scan: ScanRecord }) {
-  const title = titleOf(scan);
+  const problem = problemOf(scan);
+  const { title, tone } = verdictOf(scan);
   return (
     <Panel style={styles.row}>
-      <Pressable
+      <Tap
         role="button"
-        onPress={() => router.push({ pathname: '/tools/scan/[id]', params: { id: scan.id } })}
+        onPress={() => router.push(solutionRoute(scan))}
         style={({ pressed }) => [styles.open, pressed && PRESSED]}
       >
-        <StoredPicture name={scan.imageThumb} style={styles.thumbnail} />
+        {scan.imageThumb && <StoredPicture name={scan.imageThumb} style={styles.thumbnail} />}
         <View style={styles.words}>
-          <Txt numberOfLines={3} tone={scan.status === 'failed' ? 'error' : 'text'}>
+          {problem && <Txt numberOfLines={3}>{problem}</Txt>}
+          <Txt kind="strong" tone={tone}>
             {title}
           </Txt>
-          {scan.status === 'done' && (
-            <Txt kind="strong" tone="accent">
-              {scan.solution.answer}
-            </Txt>
-          )}
           <Txt kind="hint">{writeDateTime(scan.createdAt)}</Txt>
         </View>
-      </Pressable>
-      <DeleteScan scan={scan} spoken={`Delete ${title}`} />
+      </Tap>
+      <DeleteScan scan={scan} spoken={`Delete ${problem ?? title}`} />
     </Panel>
   );
 }

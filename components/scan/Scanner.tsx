@@ -1,67 +1,68 @@
-import { router, Stack, useIsFocused } from 'expo-router';
-import { ScrollView, StyleSheet } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Frame } from '@/components/Frame';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { Txt } from '@/components/Txt';
-import { usePalette } from '@/components/use-look';
-import { SPACE } from '@/constants/tokens';
+import { Notice } from '@/components/content/Notice';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { useIsOnline } from '@/services/network';
+import { discardPhoto, useFramedPhoto } from '@/store/framed-photo';
 
 import { CameraDenied } from './CameraDenied';
-import { Cropper } from './Cropper';
-import { OfflineNotice } from './OfflineNotice';
+import { CannotSend } from './CannotSend';
+import { PhotoEditor } from './PhotoEditor';
+import { ScanPage } from './ScanPage';
 import { useCameraAccess } from './use-camera-access';
-import { useDraft } from './use-draft';
+import { usePhotoActions } from './use-photo-actions';
 import { Viewfinder } from './Viewfinder';
 
-/** The Scan screen: take or pick a photo, frame the problem, send it. */
+/** Take or pick a photo, frame a problem and send it. The photo stays for as long as this is in the stack. */
 export function Scanner() {
-  const palette = usePalette();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const access = useCameraAccess();
-  const { draft, problem, isBusy, take, pick, turn, send, discard, setCrop } = useDraft();
+  const framed = useFramedPhoto((state) => state.framed);
+  const { problem, isBusy, take, pick, turn, send, discard } = usePhotoActions();
+  useEffect(() => {
+    // An app that was closed in Scan has left its photo behind.
+    discardPhoto();
+    return discardPhoto;
+  }, []);
 
-  const pastScans = (
-    <IconButton
-      icon="time-outline"
-      spoken="Past scans"
-      color={palette.accent}
-      fill={palette.accentTint}
-      onPress={() => router.push('/tools/scan/past')}
-    />
-  );
   const sending = (
     <>
-      <Button icon="send-outline" label="Send" disabled={!draft || !isOnline || isBusy} onPress={send} />
+      <ButtonRow>
+        {!framed && (
+          <Button
+            kind="soft"
+            icon="create-outline"
+            label="Type a problem"
+            onPress={() => router.push('/tools/scan/type')}
+          />
+        )}
+        <Button
+          icon="send-outline"
+          label="Send"
+          disabled={!framed || !isOnline || isBusy}
+          onPress={() => framed && send(framed)}
+        />
+      </ButtonRow>
       <Txt kind="hint" style={styles.hint}>
-        {draft ? 'Drag the corners around one problem.' : 'Photograph one printed problem.'} The part of the photo
-        inside the frame goes to our server, which does not keep it.
+        {framed ? 'Zoom in and frame one problem.' : 'Photograph a problem or a whole page.'} Only the framed part goes
+        to our server, which does not keep it.
       </Txt>
     </>
   );
 
-  // Neither a scroll nor a swipe back may take a drag from the frame.
   return (
-    <Frame title="Scan" action={pastScans} scrolls={!draft}>
-      <Stack.Screen options={{ gestureEnabled: !draft }} />
-      {isOnline === false && <OfflineNotice />}
+    <ScanPage isFraming={!!framed}>
+      <CannotSend />
       {problem && <Notice text={problem} />}
-      {draft ? (
-        <>
-          <Cropper {...draft} isBusy={isBusy} onCrop={setCrop} />
-          <ScrollView style={styles.controls} contentContainerStyle={styles.spaced}>
-            <ButtonRow>
-              <Button kind="soft" icon="close-outline" label="Discard" disabled={isBusy} onPress={discard} />
-              <Button kind="soft" icon="refresh-outline" label="Rotate" disabled={isBusy} onPress={turn} />
-            </ButtonRow>
-            {sending}
-          </ScrollView>
-        </>
+      {framed ? (
+        <PhotoEditor {...framed} isBusy={isBusy} onTurn={() => turn(framed)} onDiscard={discard}>
+          {sending}
+        </PhotoEditor>
       ) : (
         <>
           {access === 'denied' && <CameraDenied onPick={pick} />}
@@ -71,12 +72,8 @@ export function Scanner() {
           {sending}
         </>
       )}
-    </Frame>
+    </ScanPage>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { flexGrow: 0 },
-  spaced: { gap: SPACE.m },
-  hint: { textAlign: 'center' },
-});
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

@@ -12,8 +12,13 @@ interface Props {
 
 /** The dark panel that holds the camera or the photo. It takes the room that the controls leave. */
 export function Stage({ isBusy, onSize, children }: Props) {
+  // On the web, a screen under another has no size.
   return (
-    <View style={styles.stage} onLayout={({ nativeEvent }) => onSize(nativeEvent.layout)}>
+    <View
+      testID="stage"
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onSize(layout)}
+    >
       {children}
       {isBusy && (
         <ActivityIndicator

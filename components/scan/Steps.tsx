@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Panel } from '@/components/Panel';
-import { Txt } from '@/components/Txt';
+import { Panel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
 import { SPACE } from '@/constants/tokens';
+
+import { MathsText } from './MathsText';
 
 export function Steps({ steps }: { steps: string[] }) {
   return (
@@ -16,10 +18,15 @@ export function Steps({ steps }: { steps: string[] }) {
             <Txt kind="strong" tone="accent" style={styles.number}>
               {index + 1}.
             </Txt>
-            <Txt selectable style={styles.words}>
-              {/* The maths gets a line of its own, where it is less likely to wrap. */}
-              {step.replace(': ', ':\n')}
-            </Txt>
+            <View style={styles.words}>
+              {/* What a step comes to gets a line of its own. */}
+              {step
+                .replace(': ', ':\n')
+                .split('\n')
+                .map((line, row) => (
+                  <MathsText key={row}>{line}</MathsText>
+                ))}
+            </View>
           </View>
         ))}
       </View>

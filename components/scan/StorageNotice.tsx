@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/content/Notice';
 import { loadScans, useScans } from '@/store/scans';
 
 /** Reads the scans, and shows what storage failed to do. */

@@ -2,14 +2,14 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/content/Notice';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { VIEWFINDER, type Size } from '@/lib/scan/crop';
 
 import { CropFrame } from './CropFrame';
 import { Stage } from './Stage';
-import type { Shot } from './use-draft';
+import type { Shot } from './use-photo-actions';
 
 interface Props {
   hasAccess: boolean;

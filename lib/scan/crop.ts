@@ -1,4 +1,4 @@
-/** The geometry of the crop frame. */
+/** Sizes of pictures, and parts of them. */
 
 export interface Size {
   width: number;
@@ -13,17 +13,12 @@ export interface Crop {
   bottom: number;
 }
 
-export type Corner = readonly ['top' | 'bottom', 'left' | 'right'];
-
 export const WHOLE: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 
 /** The frame over the live camera. `cropUnderViewfinder` relies on its being centred. */
 export const VIEWFINDER: Crop = { left: 0.06, top: 0.3, right: 0.94, bottom: 0.7 };
 
-/** In points. */
-const SMALLEST_FRAME = 28;
-
-const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
+export const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
 
 const containScale = (size: Size, room: Size) => Math.min(room.width / size.width, room.height / size.height);
 
@@ -59,32 +54,6 @@ export function cropUnderViewfinder(photo: Size, view: Size, isTurned: boolean):
   const down = (edge: number) => 0.5 + ((edge - 0.5) * seen.height) / photo.height;
   const { left, top, right, bottom } = VIEWFINDER;
   return { left: across(left), top: down(top), right: across(right), bottom: down(bottom) };
-}
-
-export interface Drag {
-  /** The corner that is held, or undefined to move the whole frame. */
-  corner?: Corner;
-  dx: number;
-  dy: number;
-}
-
-/** Two opposite edges after a drag. `held` is the one that moves alone, if one does. */
-function dragEdges(low: number, high: number, distance: number, length: number, held?: 'low' | 'high') {
-  const shift = distance / length;
-  const gap = Math.min(SMALLEST_FRAME / length, high - low);
-  if (held === 'low') return [clamp(low + shift, 0, high - gap), high] as const;
-  if (held === 'high') return [low, clamp(high + shift, low + gap, 1)] as const;
-  const move = clamp(shift, -low, 1 - high);
-  return [low + move, high + move] as const;
-}
-
-const END = { left: 'low', top: 'low', right: 'high', bottom: 'high' } as const;
-
-/** The frame after a drag, in points, over a picture shown at this size. It stays on the picture. */
-export function dragCrop(crop: Crop, { corner, dx, dy }: Drag, shown: Size): Crop {
-  const [top, bottom] = dragEdges(crop.top, crop.bottom, dy, shown.height, corner && END[corner[0]]);
-  const [left, right] = dragEdges(crop.left, crop.right, dx, shown.width, corner && END[corner[1]]);
-  return { left, top, right, bottom };
 }
 
 /** Whole pixels, at least one each way and none outside the picture: the phones' croppers throw otherwise. */

@@ -4,7 +4,17 @@ import Constants from 'expo-constants';
 
 import { fileForUpload } from '@/services/files';
 import { resetStores } from '@/store/create-store';
-import { addScan, forgetScan, loadScans, solveScan, useScans } from '@/store/scans';
+import { loadEntitlement, purchase } from '@/store/premium';
+import {
+  addScan,
+  addTypedScan,
+  forgetScan,
+  keepUnsent,
+  loadScans,
+  NEW_PROBLEM,
+  solveScan,
+  useScans,
+} from '@/store/scans';
 import { deleteAllData } from '@/store/wipe';
 
 import { disk } from '../support/expo-file-system';
@@ -17,6 +27,8 @@ let standIn;
 beforeEach(async () => {
   sqlite.failure = undefined;
   await deleteAllData();
+  await purchase('lifetime');
+  globalThis.__DEV__ = true;
   standIn = await startStandIn();
   process.env.EXPO_PUBLIC_SOLVE_URL = standIn.url;
 });
@@ -35,7 +47,7 @@ async function scanWith(reply) {
 
 async function restart() {
   resetStores();
-  await loadScans();
+  await Promise.all([loadScans(), loadEntitlement()]);
   return scans();
 }
 
@@ -62,6 +74,9 @@ test('solutions are stored word for word, newest first, and sent with one instal
 test.each([
   ['no_math', { reason: 'no_math' }],
   [[200, { error: 'unsupported' }], { reason: 'unsupported' }],
+  [[200, { error: 'unsupported', reading: '2x + 3 = 1l' }], { reason: 'doubtful', reading: '2x + 3 = 1l' }],
+  [[408, ''], { reason: 'timeout' }],
+  [[504, ''], { reason: 'timeout' }],
   ['failing', { reason: 'server' }],
   ['dropped', { reason: 'network' }],
   [[413, { error: 'too_large', message: 'Over 5 MB.' }], { reason: 'refused', message: 'Over 5 MB.' }],
@@ -93,6 +108,58 @@ test.each([
   });
   await scanWith('sample');
   expect(asked).toBe(address);
+});
+
+test('a release with no build setting sends nothing', async () => {
+  delete process.env.EXPO_PUBLIC_SOLVE_URL;
+  globalThis.__DEV__ = false;
+  const onRequest = jest.fn(() => Promise.reject(new Error('Stopped before it is sent')));
+  axios.interceptors.request.use(onRequest);
+  await scanWith('sample');
+  expect(onRequest).not.toHaveBeenCalled();
+  expect(scans()[0].failure).toEqual({ reason: 'not_set_up' });
+});
+
+test('without Premium nothing is sent, and a scan can still be deleted', async () => {
+  await scanWith('failing');
+  resetStores();
+  await loadScans();
+  await solveScan(scans()[0]);
+  await forgetScan(scans()[0]);
+  expect([standIn.uploads.length, await restart()]).toEqual([1, []]);
+});
+
+test('a correction takes the place of the photo and of its solution, also after a failure and a restart', async () => {
+  await scanWith('sample');
+  standIn.reply = 'dropped';
+  await solveScan(scans()[0], '2x + 8 = 11');
+  const [scan] = await restart();
+  expect(scan).toMatchObject({ status: 'failed', typedText: '2x + 8 = 11', image: `${scan.id}.jpg` });
+  await solveScan(scan);
+  expect(standIn.uploads.map(({ image, text }) => [!!image, text])).toEqual([
+    [true, undefined],
+    [false, '2x + 8 = 11'],
+    [false, '2x + 8 = 11'],
+  ]);
+});
+
+test('a typed problem needs no photo, and is kept when it cannot be solved', async () => {
+  standIn.reply = [200, { error: 'unsupported', reading: 'x < y' }];
+  await solveScan(await addTypedScan('x < y'));
+  const [scan] = await restart();
+  expect(scan).toMatchObject({ image: undefined, typedText: 'x < y', failure: { reason: 'unsolved' } });
+  await forgetScan(scan);
+  expect(await restart()).toEqual([]);
+});
+
+test('a typed problem that cannot be stored stays in its field', async () => {
+  keepUnsent(NEW_PROBLEM, '1 + 2');
+  sqlite.failure = new Error('disk full');
+  expect(await addTypedScan('1 + 2')).toBeUndefined();
+  expect(useScans.getState()).toMatchObject({
+    unsent: { [NEW_PROBLEM]: '1 + 2' },
+    problem: expect.stringContaining('not sent'),
+  });
 });
 
 test('a request is given 30 s, and then fails', async () => {
@@ -167,7 +234,7 @@ test('Delete all data removes the scans, every photo and the install ID, and a l
   const { finish } = await startDelayed();
   await deleteAllData();
   await finish();
-  expect(useScans.getState()).toEqual({ uploads: {} });
+  expect(useScans.getState()).toEqual({ uploads: {}, unsent: {} });
   expect([await restart(), disk.size, await AsyncStorage.getAllKeys()]).toEqual([[], 0, []]);
 });
 

@@ -1,10 +1,9 @@
 import { FlatList } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { BlankSlate } from '@/components/BlankSlate';
-import { Frame } from '@/components/Frame';
-import { PremiumGate } from '@/components/PremiumGate';
-import { backToScanner } from '@/components/scan/ScanDetail';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Button } from '@/components/controls/Button';
+import { Frame } from '@/components/frame/Frame';
+import { backToScanner } from '@/components/scan/routes';
 import { ScanRow } from '@/components/scan/ScanRow';
 import { StorageNotice } from '@/components/scan/StorageNotice';
 import { useScans } from '@/store/scans';
@@ -12,17 +11,15 @@ import { useScans } from '@/store/scans';
 export default function PastScansRoute() {
   const scans = useScans((state) => state.scans);
   return (
-    <PremiumGate>
-      <Frame title="Past scans" scrolls={false}>
-        <StorageNotice />
-        {scans?.length === 0 ? (
-          <BlankSlate icon="scan-outline" title="No scans yet" hint="Each problem that you send is kept here.">
-            <Button label="Scan a problem" onPress={backToScanner} />
-          </BlankSlate>
-        ) : (
-          <FlatList data={scans} renderItem={({ item }) => <ScanRow scan={item} />} />
-        )}
-      </Frame>
-    </PremiumGate>
+    <Frame title="Past scans" scrolls={false}>
+      <StorageNotice />
+      {scans?.length === 0 ? (
+        <BlankSlate icon="scan-outline" title="No scans yet" hint="Each problem that you send is kept here.">
+          <Button label="Scan a problem" onPress={backToScanner} />
+        </BlankSlate>
+      ) : (
+        <FlatList data={scans} renderItem={({ item }) => <ScanRow scan={item} />} />
+      )}
+    </Frame>
   );
 }
