@@ -32,6 +32,13 @@ const IMPERIAL_GALLON = times('4.54609');
 const LITRE = unit('L', 'Litre', Decimal.ONE);
 const MILLILITRE = unit('mL', 'Millilitre', times('0.001'));
 const US_CUP = unit('US cup', 'US cup', times('1/16', US_GALLON));
+const KITCHEN = [
+  unit('US tsp', 'US teaspoon', times('1/48', US_CUP.size)),
+  unit('US tbsp', 'US tablespoon', times('1/16', US_CUP.size)),
+  unit('metric cup', 'Metric cup', times('250', MILLILITRE.size)),
+  unit('metric tsp', 'Metric teaspoon', times('5', MILLILITRE.size)),
+  unit('metric tbsp', 'Metric tablespoon', times('15', MILLILITRE.size)),
+];
 const US_LIQUID = [
   unit('US fl oz', 'US fluid ounce', times('1/128', US_GALLON)),
   unit('US pt', 'US pint', times('1/8', US_GALLON)),
@@ -81,6 +88,8 @@ export const UNIT_CATEGORIES: readonly [UnitCategory, ...UnitCategory[]] = [
       unit('imp gal', 'Imperial gallon', IMPERIAL_GALLON),
       ...IMPERIAL_LIQUID,
       MILLILITRE,
+      US_CUP,
+      ...KITCHEN,
       unit('m³', 'Cubic metre', CUBIC_METRE),
       unit('ft³', 'Cubic foot', cube(FOOT)),
       unit('in³', 'Cubic inch', cube(INCH)),
@@ -120,17 +129,6 @@ export const UNIT_CATEGORIES: readonly [UnitCategory, ...UnitCategory[]] = [
   },
   {
     name: 'Cooking',
-    units: [
-      US_CUP,
-      MILLILITRE,
-      LITRE,
-      unit('US tsp', 'US teaspoon', times('1/48', US_CUP.size)),
-      unit('US tbsp', 'US tablespoon', times('1/16', US_CUP.size)),
-      ...US_LIQUID,
-      unit('metric tsp', 'Metric teaspoon', times('5', MILLILITRE.size)),
-      unit('metric tbsp', 'Metric tablespoon', times('15', MILLILITRE.size)),
-      unit('metric cup', 'Metric cup', times('250', MILLILITRE.size)),
-      ...IMPERIAL_LIQUID,
-    ],
+    units: [US_CUP, MILLILITRE, LITRE, ...KITCHEN, ...US_LIQUID, ...IMPERIAL_LIQUID],
   },
 ];

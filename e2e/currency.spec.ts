@@ -67,18 +67,22 @@ test('offline rates over 3 days old get a warning, until the connection returns'
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('a first launch with no connection has no rates', async ({ page }) => {
+test('a first launch with no connection has no rates, and a failed Retry says so', async ({ page }) => {
   await reopenOffline(page);
   await expect(page.getByText('Rates not yet downloaded')).toBeVisible();
+  await tap(page, 'Retry');
+  await expect(page.getByRole('alert')).toHaveText(/^The download failed at 5:00:\d\d\sPM\. You are offline\.$/);
   await inspect(page, 'currency-empty');
 });
 
 test('a first download that times out can be retried', async ({ page }) => {
-  test.slow();
   await page.route('**/rates.xml', () => {}, { times: 1 });
-  await page.goto('/tools/currency');
+  // Not by a new launch, whose own refresh could try again before the tap does.
+  await openTab(page, 'Tools');
+  await Promise.all([page.waitForRequest('**/rates.xml'), page.getByText('Currency', { exact: true }).click()]);
   await expect(page.getByText('Downloading rates…')).toBeVisible();
-  await expect(page.getByText('took too long')).toBeVisible({ timeout: 30_000 });
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('took too long')).toBeVisible();
   await tap(page, 'Retry');
   await expect(field(page, 'Amount')).toBeVisible();
 });
@@ -107,7 +111,15 @@ for (const [name, body] of Object.entries({ ...BAD_FEEDS, 'an older date': rates
 test('the picker follows the feed, and a saved currency that has left it is named', async ({ page }) => {
   await convert100(page);
   await page.getByRole('button', { name: 'To: ' }).click();
-  await expect(page.getByRole('radio')).toHaveText([/BGN/, /CHF/, /EUR/, /GBP/, /JPY/, /USD/]);
+  await expect(page.getByRole('radio')).toHaveText([
+    /BGN/,
+    /CHF/,
+    /EUR/,
+    /GBP/,
+    /HRK.*Replaced by the euro/,
+    /JPY/,
+    /USD/,
+  ]);
   await sheetAtRest(page);
   await inspect(page, 'currency-picker');
   await tap(page, 'Close');
@@ -115,12 +127,15 @@ test('the picker follows the feed, and a saved currency that has left it is name
   await expect(figure(page)).toHaveText('16,050');
   await pick(page, 'To', 'bgn');
   await expect(figure(page)).toHaveText('195.58');
+  await expect(page.getByText('BGN was replaced by the euro in 2026, at the fixed rate of 1.95583')).toBeVisible();
+  await pick(page, 'To', '£');
+  await expect(figure(page)).toHaveText('84.00');
 
   feed.body = ratesFeed('2025-03-14', { USD: '1.0875' });
   await tap(page, 'Refresh rates');
-  await expectRefusal(page, 'no longer publishes a rate for BGN');
+  await expectRefusal(page, 'no longer publishes a rate for GBP');
   await page.reload();
-  await expectRefusal(page, 'no longer publishes a rate for BGN');
+  await expectRefusal(page, 'no longer publishes a rate for GBP');
   await inspect(page, 'currency-error');
   await pick(page, 'To', 'dollar');
   await fill(page, { Amount: '1,200' });

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { inspect, tap } from './support';
-import { choose, expectRefusal, figure, fill, line, openPremiumTool, sheetAtRest } from './tool-screen';
+import { deleteAllData, inspect, openTab, tap } from './support';
+import { choose, expectRefusal, field, figure, fill, line, openPremiumTool, sheetAtRest } from './tool-screen';
 
 const row = (page, number) => page.getByRole('group', { name: `Payment ${number},` });
 
@@ -18,9 +18,34 @@ test('check 8: 10,000 at 6% over 12 months pays 860.66', async ({ page }) => {
   await inspect(page, 'loan');
 });
 
+test('the loan is remembered until all data is deleted', async ({ page }) => {
+  await fill(page, { Principal: '10,000', 'Annual rate': '6', Term: '1' });
+  await choose(page, 'Years');
+  await tap(page, 'Back');
+  await openTab(page, 'Tools');
+  await tap(page, 'Loan');
+  await expect(figure(page)).toHaveText('860.66');
+  await page.reload();
+  await expect(figure(page)).toHaveText('860.66');
+  await tap(page, 'Back');
+  await deleteAllData(page);
+  await openPremiumTool(page, 'loan');
+  await expect(field(page, 'Principal')).toHaveValue('');
+});
+
+test('in text of twice the size, the term shows all of 360', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await fill(page, { Term: '360' });
+  await page.locator('input, [dir=auto]').evaluateAll((texts) => {
+    for (const text of texts) text.style.fontSize = `${2 * parseFloat(getComputedStyle(text).fontSize)}px`;
+  });
+  await page.screenshot({ path: 'test-results/shots/loan-large-text.png' });
+  expect(await field(page, 'Term').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+});
+
 test('the table follows month ends', async ({ page }) => {
   await fill(page, { Principal: '150 000', 'Annual rate': '10', Term: '3', 'Start date': '2026-12-31' });
-  await choose(page, 'Term in years');
+  await choose(page, 'Years');
   await expect(figure(page)).toHaveText('4,840.08');
   await tap(page, 'Amortisation table');
   await expect(row(page, 1)).toHaveAccessibleName(

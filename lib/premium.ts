@@ -1,5 +1,4 @@
-import { addHours } from 'date-fns/addHours';
-import { addYears } from 'date-fns/addYears';
+/** What is owned, and until when. The first screen needs this, so it loads no date library. */
 
 export type PurchaseKind = 'trial' | 'yearly' | 'lifetime';
 
@@ -11,7 +10,7 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-const TRIAL_HOURS = 72;
+const TRIAL_MS = 72 * 3_600_000;
 
 export function isPremium({ kind, expiresAt }: Pick<Entitlement, 'kind' | 'expiresAt'>, now: Date): boolean {
   return kind === 'lifetime' || (expiresAt !== null && now < new Date(expiresAt));
@@ -33,7 +32,8 @@ export function kindsOnOffer({ kind }: Entitlement): PurchaseKind[] {
 export function afterPurchase(owned: Entitlement, kind: PurchaseKind, now: Date): Entitlement {
   if (!kindsOnOffer(owned).includes(kind)) return checked(owned, now);
   if (kind === 'lifetime') return checked({ kind, expiresAt: null }, now);
-  const start = owned.expiresAt && isPremium(owned, now) ? new Date(owned.expiresAt) : now;
-  const end = kind === 'trial' ? addHours(start, TRIAL_HOURS) : addYears(start, 1);
+  const end = new Date(owned.expiresAt && isPremium(owned, now) ? owned.expiresAt : now);
+  if (kind === 'trial') end.setTime(end.getTime() + TRIAL_MS);
+  else end.setFullYear(end.getFullYear() + 1);
   return checked({ kind, expiresAt: end.toISOString() }, now);
 }

@@ -1,7 +1,9 @@
-import { useNetworkState } from 'expo-network';
+import { getNetworkStateAsync, useNetworkState, type NetworkState } from 'expo-network';
+
+const isOnline = ({ isConnected, isInternetReachable }: NetworkState) => isConnected && isInternetReachable !== false;
 
 /** Undefined for the moment before the device has answered. */
-export function useIsOnline(): boolean | undefined {
-  const { isConnected, isInternetReachable } = useNetworkState();
-  return isConnected && isInternetReachable !== false;
-}
+export const useIsOnline = () => isOnline(useNetworkState());
+
+/** A device that cannot say is taken to be online, so that a request is at least tried. */
+export const askIsOnline = () => getNetworkStateAsync().then(isOnline, () => true);

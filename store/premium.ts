@@ -1,5 +1,6 @@
 import { themeInForce } from '@/constants/themes';
-import { isPremium, type Entitlement, type PurchaseKind } from '@/lib/premium';
+import type { Tool } from '@/constants/tools';
+import { isPremium, kindsOnOffer, type Entitlement, type PurchaseKind } from '@/lib/premium';
 import { billing, BillingError, type Offer } from '@/services/billing';
 
 import { createStore } from './create-store';
@@ -9,6 +10,8 @@ interface PremiumState {
   /** Undefined until it has been read. */
   entitlement?: Entitlement;
   offers: Offer[];
+  /** What the store is busy with. It can outlast the Paywall that asked for it. */
+  pending?: PurchaseKind | 'restore';
 }
 
 export const useEntitlement = createStore<PremiumState>({ offers: [] });
@@ -17,6 +20,7 @@ const isPremiumNow = ({ entitlement }: PremiumState) => entitlement !== undefine
 
 export const hasPremium = () => isPremiumNow(useEntitlement.getState());
 export const usePremium = () => useEntitlement(isPremiumNow);
+export const useIsLocked = (tool: Tool) => !usePremium() && tool.premium;
 
 const chosenTheme = (settings: { themeId: number }) => settings.themeId;
 
@@ -32,24 +36,35 @@ const FAILURES = {
   storage: 'Purchases cannot be read or saved. If the app is open twice, close the other one.',
 };
 
-/** Resolves to what went wrong, if anything did. */
-async function shop(job: () => Promise<Entitlement>): Promise<string | undefined> {
+const describeFailure = (error: unknown) => FAILURES[error instanceof BillingError ? error.reason : 'storage'];
+
+/** This and the jobs below resolve to what went wrong, if anything did. */
+export async function loadOffers(): Promise<string | undefined> {
   try {
-    useEntitlement.setState({ entitlement: await job() });
+    await loadEntitlement();
     useEntitlement.setState({ offers: await billing.getOffers() });
   } catch (error) {
-    return FAILURES[error instanceof BillingError ? error.reason : 'storage'];
+    return describeFailure(error);
   }
 }
 
-async function unlock(job: () => Promise<Entitlement>): Promise<string | undefined> {
-  const failure = await shop(job);
-  if (failure || hasPremium()) return failure;
-  return useEntitlement.getState().entitlement?.kind === 'none'
-    ? 'No purchase was found.'
-    : 'That purchase has expired.';
+async function unlock(pending: PremiumState['pending'], job: () => Promise<Entitlement>): Promise<string | undefined> {
+  if (useEntitlement.getState().pending) return 'The store is still busy with your last request.';
+  useEntitlement.setState({ pending });
+  try {
+    const entitlement = await job();
+    const kinds = kindsOnOffer(entitlement);
+    useEntitlement.setState(({ offers }) => ({
+      entitlement,
+      offers: offers.filter(({ kind }) => kinds.includes(kind)),
+    }));
+    if (!hasPremium()) return entitlement.kind === 'none' ? 'No purchase was found.' : 'That purchase has expired.';
+  } catch (error) {
+    return describeFailure(error);
+  } finally {
+    useEntitlement.setState({ pending: undefined });
+  }
 }
 
-export const loadOffers = () => shop(() => billing.getEntitlement());
-export const purchase = (kind: PurchaseKind) => unlock(() => billing.purchase(kind));
-export const restorePurchases = () => unlock(() => billing.restore());
+export const purchase = (kind: PurchaseKind) => unlock(kind, () => billing.purchase(kind));
+export const restorePurchases = () => unlock('restore', () => billing.restore());

@@ -1,6 +1,7 @@
 import { readRates, writeRates } from '@/db/rates';
 import { isStale, mayReplace } from '@/lib/currency/freshness';
 import type { RateSet } from '@/lib/currency/rate-set';
+import { askIsOnline } from '@/services/network';
 import { fetchRates } from '@/services/rates';
 
 import { createStore, watchForWipe } from './create-store';
@@ -12,6 +13,8 @@ interface Rates {
   isFetching: boolean;
   /** Why the last refresh changed nothing. */
   failure?: string;
+  /** When that was, if the refresh was asked for. */
+  failedAt?: Date;
   /** The set is in memory only. */
   isUnsaved?: boolean;
 }
@@ -41,16 +44,24 @@ async function download(wasWiped: () => boolean): Promise<Partial<Rates>> {
 }
 
 /** Whatever goes wrong, the cached set stays. */
-export async function refreshRates(): Promise<void> {
+async function refresh(isAskedFor: boolean): Promise<void> {
   if (useRates.getState().isFetching) return;
   useRates.setState({ isFetching: true });
-  useRates.setState({ ...(await download(watchForWipe())), isFetching: false });
+  const outcome = await download(watchForWipe());
+  useRates.setState({
+    ...outcome,
+    failedAt: isAskedFor && outcome.failure ? new Date() : undefined,
+    isFetching: false,
+  });
 }
 
-/** Refreshes rates that are missing or stale, and tries a failed refresh again. */
+/** It tries even if the device calls itself offline, which it can be wrong about. */
+export const refreshRates = () => refresh(true);
+
+/** While online, refreshes rates that are missing or stale, and tries a failed refresh again. */
 export async function refreshRatesIfDue(): Promise<void> {
   const wasWiped = watchForWipe();
-  await loadRates();
+  const [isOnline] = await Promise.all([askIsOnline(), loadRates()]);
   const { set, failure } = useRates.getState();
-  if (!wasWiped() && (!set || failure || isStale(set, new Date()))) await refreshRates();
+  if (isOnline && !wasWiped() && (!set || failure || isStale(set, new Date()))) await refresh(false);
 }

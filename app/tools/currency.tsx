@@ -1,10 +1,5 @@
 import { CurrencyPage } from '@/components/currency/CurrencyPage';
-import { PremiumGate } from '@/components/PremiumGate';
 
 export default function CurrencyScreen() {
-  return (
-    <PremiumGate>
-      <CurrencyPage />
-    </PremiumGate>
-  );
+  return <CurrencyPage />;
 }

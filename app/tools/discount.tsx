@@ -1,13 +1,10 @@
 import { DiscountCalculator } from '@/components/discount/DiscountCalculator';
-import { Frame } from '@/components/Frame';
-import { PremiumGate } from '@/components/PremiumGate';
+import { Frame } from '@/components/frame/Frame';
 
 export default function DiscountScreen() {
   return (
-    <PremiumGate>
-      <Frame title="Discount">
-        <DiscountCalculator />
-      </Frame>
-    </PremiumGate>
+    <Frame title="Discount">
+      <DiscountCalculator />
+    </Frame>
   );
 }

@@ -1,13 +1,10 @@
+import { Frame } from '@/components/frame/Frame';
 import { LoanCalculator } from '@/components/loan/LoanCalculator';
-import { Frame } from '@/components/Frame';
-import { PremiumGate } from '@/components/PremiumGate';
 
 export default function LoanScreen() {
   return (
-    <PremiumGate>
-      <Frame title="Loan">
-        <LoanCalculator />
-      </Frame>
-    </PremiumGate>
+    <Frame title="Loan">
+      <LoanCalculator />
+    </Frame>
   );
 }

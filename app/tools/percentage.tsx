@@ -1,4 +1,4 @@
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { PercentageCalculator } from '@/components/percentage/PercentageCalculator';
 
 export default function PercentageScreen() {

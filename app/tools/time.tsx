@@ -1,4 +1,4 @@
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { TimeConverter } from '@/components/time/TimeConverter';
 
 export default function TimeScreen() {

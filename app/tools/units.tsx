@@ -1,4 +1,4 @@
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { UnitConverter } from '@/components/units/UnitConverter';
 
 export default function UnitsScreen() {

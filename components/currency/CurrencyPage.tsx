@@ -1,14 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
+import { Txt } from '@/components/content/Txt';
+import { IconButton } from '@/components/controls/IconButton';
+import { useOneJob } from '@/components/controls/Tap';
+import { Frame } from '@/components/frame/Frame';
+import { usePalette } from '@/components/hooks/use-look';
+import { useNow } from '@/components/hooks/use-now';
 import { ECB_CREDIT } from '@/constants/tools';
 import { useIsOnline } from '@/services/network';
-import { loadRates, refreshRates, refreshRatesIfDue, useRates } from '@/store/rates';
+import { refreshRates, refreshRatesIfDue, useRates } from '@/store/rates';
 
-import { Frame } from '../Frame';
-import { IconButton } from '../IconButton';
-import { Txt } from '../Txt';
-import { usePalette } from '../use-look';
-import { useNow } from '../use-now';
 import { CurrencyConverter } from './CurrencyConverter';
 import { NoRates } from './NoRates';
 import { RatesNotices } from './RatesNotices';
@@ -18,32 +19,28 @@ const RECHECK_MS = 60_000;
 export function CurrencyPage() {
   const palette = usePalette();
   const set = useRates((rates) => rates.set);
-  const isOnline = useIsOnline();
+  const isOffline = useIsOnline() === false;
   const now = useNow(RECHECK_MS);
-  useEffect(() => void (isOnline ? refreshRatesIfDue() : loadRates()), [isOnline, now]);
+  useEffect(() => void refreshRatesIfDue(), [isOffline, now]);
 
   // The pull's spinner moves the page, so it shows only for a refresh that was asked for.
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = () => {
-    setRefreshing(true);
-    void refreshRates().then(() => setRefreshing(false));
-  };
+  const [run, refreshing] = useOneJob();
 
   return (
     <Frame
       title="Currency"
-      refresh={{ refreshing, onRefresh }}
+      refresh={{ refreshing, onRefresh: () => run(refreshRates) }}
       action={
         <IconButton icon="refresh-outline" spoken="Refresh rates" color={palette.accent} onPress={refreshRates} />
       }
     >
       {set ? (
         <>
-          <RatesNotices {...{ set, now }} isOffline={isOnline === false} />
+          <RatesNotices {...{ set, now, isOffline }} />
           <CurrencyConverter {...{ set, now }} />
         </>
       ) : (
-        <NoRates isOnline={isOnline} />
+        <NoRates isOffline={isOffline} />
       )}
       <Txt kind="hint">{ECB_CREDIT}</Txt>
     </Frame>

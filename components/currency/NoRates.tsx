@@ -1,26 +1,21 @@
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Notice } from '@/components/content/Notice';
+import { Button } from '@/components/controls/Button';
 import { refreshRates, useRates } from '@/store/rates';
 
-import { Button } from '../Button';
-import { BlankSlate } from '../BlankSlate';
+import { useTrouble } from './use-trouble';
 
-const OFFLINE_HINT = 'Connect to the internet once. After that, conversion also works offline.';
+const HINT = 'After one download, conversion also works offline.';
 
-export function NoRates({ isOnline }: { isOnline: boolean | undefined }) {
-  const { isLoaded, isFetching, failure } = useRates();
+export function NoRates({ isOffline }: { isOffline: boolean }) {
+  const { isLoaded, isFetching } = useRates();
+  const trouble = useTrouble(isOffline);
   if (!isLoaded) return null;
-  const hint = isOnline === false ? OFFLINE_HINT : failure;
-  if (isFetching || !hint) {
-    return (
-      <BlankSlate
-        icon="cloud-download-outline"
-        title="Downloading rates…"
-        hint="After this, conversion also works offline."
-      />
-    );
-  }
+  if (!trouble) return <BlankSlate icon="cloud-download-outline" title="Downloading rates…" hint={HINT} />;
   return (
-    <BlankSlate icon="cloud-offline-outline" title="Rates not yet downloaded" hint={hint}>
-      <Button label="Retry" onPress={refreshRates} />
+    <BlankSlate icon="cloud-offline-outline" title="Rates not yet downloaded" hint={HINT}>
+      <Notice kind={trouble.isFailure ? 'warning' : 'info'} text={trouble.text} />
+      <Button label="Retry" busy={isFetching} onPress={refreshRates} />
     </BlankSlate>
   );
 }

@@ -1,11 +1,12 @@
+import { AnswerPanel, AnswerLine } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
+import { NumberField } from '@/components/fields/NumberField';
 import { Decimal } from '@/lib/decimal';
 import { minorUnits } from '@/lib/money';
 import { applyDiscounts, discountRule, priceRule } from '@/lib/tools/discount';
+import { isUsable } from '@/lib/tools/read-field';
 import { deviceCurrency } from '@/services/locale';
 
-import { Panel } from '../Panel';
-import { NumberField } from '../NumberField';
-import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { FieldRow } from '../tools/FieldRow';
 import { NoResult } from '../tools/NoResult';
 import { useFigures } from '../tools/use-figures';
@@ -21,7 +22,7 @@ export function DiscountCalculator() {
   const sale =
     price.value &&
     first.value &&
-    !second.error &&
+    isUsable(second) &&
     applyDiscounts(price.value, [first.value, second.value ?? Decimal.ZERO], PLACES);
 
   return (

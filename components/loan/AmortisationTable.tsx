@@ -1,8 +1,8 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 
+import { Sheet } from '@/components/overlays/Sheet';
 import type { Instalment } from '@/lib/tools/loan';
 
-import { Sheet } from '../Sheet';
 import { InstalmentHeadings, InstalmentRow, useFitsColumns } from './InstalmentRow';
 
 interface Props {

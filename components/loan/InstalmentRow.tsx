@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AnswerLine } from '@/components/content/AnswerPanel';
+import { Txt } from '@/components/content/Txt';
+import { useLook } from '@/components/hooks/use-look';
 import { CONTENT_WIDTH, SPACE, type Palette } from '@/constants/tokens';
 import type { Instalment } from '@/lib/tools/loan';
 
-import { AnswerLine } from '../AnswerPanel';
 import { useFigures } from '../tools/use-figures';
-import { Txt } from '../Txt';
-import { useLook } from '../use-look';
 import { writeDueDay } from './due-day';
 
 const AMOUNTS = [

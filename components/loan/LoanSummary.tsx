@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { AnswerPanel, AnswerLine } from '@/components/content/AnswerPanel';
+import { Button } from '@/components/controls/Button';
 import { planRepayment, type Loan } from '@/lib/tools/loan';
 
-import { Button } from '../Button';
-import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { useFigures } from '../tools/use-figures';
 import { AmortisationTable } from './AmortisationTable';
 import { writeDueDay } from './due-day';
@@ -12,8 +12,7 @@ import { writeDueDay } from './due-day';
 export function LoanSummary({ loan, startDay }: { loan: Loan; startDay: string }) {
   const { money } = useFigures();
   const [showsTable, setShowsTable] = useState(false);
-  const { payment, lastPayment, totalPaid, totalInterest, instalments } = planRepayment(loan);
-  const count = instalments.length;
+  const { payment, lastPayment, totalPaid, totalInterest, count, listInstalments } = planRepayment(loan);
   const [first, last] = [writeDueDay(startDay, 1), writeDueDay(startDay, count)];
   const schedule = count === 1 ? `1 payment, on ${first}.` : `${count} payments, from ${first} to ${last}.`;
   const openTable = () => {
@@ -33,7 +32,9 @@ export function LoanSummary({ loan, startDay }: { loan: Loan; startDay: string }
         <AnswerLine label="Total interest" figure={money(totalInterest)} />
       </AnswerPanel>
       <Button label="Amortisation table" icon="list-outline" onPress={openTable} />
-      {showsTable && <AmortisationTable {...{ instalments, startDay }} onClose={() => setShowsTable(false)} />}
+      {showsTable && (
+        <AmortisationTable instalments={listInstalments()} startDay={startDay} onClose={() => setShowsTable(false)} />
+      )}
     </>
   );
 }

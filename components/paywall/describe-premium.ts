@@ -1,8 +1,11 @@
 import type { Entitlement } from '@/lib/premium';
 import { writeDateTime } from '@/services/locale';
 
+export const PLAN_NAMES = { trial: 'Your trial', yearly: 'Your yearly plan', lifetime: 'Your Lifetime purchase' };
+
 export function describePremium({ kind, expiresAt }: Entitlement, premium: boolean): string {
-  if (!expiresAt) return kind === 'lifetime' ? 'Premium is yours for life' : 'Unlock every tool and theme';
+  if (kind === 'none') return 'Unlock every tool and theme';
+  if (!expiresAt) return 'Premium is yours for life';
   const end = writeDateTime(expiresAt);
-  return `${kind === 'trial' ? 'Your trial' : 'Your yearly plan'} ${premium ? 'runs until' : 'ended on'} ${end}`;
+  return `${PLAN_NAMES[kind]} ${premium ? 'runs until' : 'ended on'} ${end}`;
 }

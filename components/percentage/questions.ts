@@ -1,4 +1,4 @@
-import type { Decimal } from '@/lib/decimal';
+import type { Tree } from '@/lib/calculator';
 import { percentChange, percentOf, shareOf } from '@/lib/tools/percentage';
 
 export interface Question {
@@ -8,7 +8,7 @@ export interface Question {
   base?: 'x' | 'y';
   /** Whether X is the percentage. Otherwise the answer is. */
   takesPercent?: boolean;
-  answer: (x: Decimal, y: Decimal) => Decimal;
+  answer: (x: Tree, y: Tree) => Tree;
   sentence: (x: string, y: string, answer: string) => string;
 }
 

@@ -1,32 +1,55 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/content/Notice';
+import { Txt } from '@/components/content/Txt';
+import { Button } from '@/components/controls/Button';
+import { useOneJob } from '@/components/controls/Tap';
+import { usePassing } from '@/components/hooks/use-passing';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { PLAN_NAMES } from '@/components/paywall/describe-premium';
+import { useEntitlement, usePremium } from '@/store/premium';
 import { deleteAllData } from '@/store/wipe';
 
+const NOTICE_MS = 5000;
+
 export function DeleteAllData() {
-  const [stage, setStage] = useState<'idle' | 'asking' | 'done' | 'failed'>('idle');
+  const premium = usePremium();
+  const kind = useEntitlement(({ entitlement }) => entitlement?.kind ?? 'none');
+  const [run, isBusy] = useOneJob();
+  const [stage, setStage] = useState<'idle' | 'asking' | 'failed'>('idle');
+  const [news, setNews] = usePassing(NOTICE_MS);
   const wipe = () =>
     deleteAllData().then(
-      () => setStage('done'),
+      () => setNews('All data was deleted.'),
       () => setStage('failed'),
     );
   return (
     <>
-      {stage === 'done' && <Notice kind="info" text="All data was deleted." />}
+      {news && <Notice kind="info" text={news} />}
       {stage === 'failed' && (
         <Notice text="Some data could not be deleted. If the app is open twice, close the other one and try again." />
       )}
-      <Button kind="danger" icon="trash-outline" label="Delete all data" onPress={() => setStage('asking')} />
+      <Button
+        kind="danger"
+        icon="trash-outline"
+        label="Delete all data"
+        busy={isBusy}
+        onPress={() => setStage('asking')}
+      />
       {stage === 'asking' && (
         <ConfirmDialog
           question="Delete all data?"
-          detail="This deletes your history, jobs, shifts, scans and their photos, exchange rates, settings, the install ID and the premium record, and clears the widget and the watch. It cannot be undone."
+          detail="This deletes your history, jobs, shifts, scans and their photos, exchange rates, the last loan, settings and the install ID, and clears the widget and the watch. It cannot be undone."
           action="Delete everything"
-          onConfirm={wipe}
+          onConfirm={() => run(wipe)}
           onClose={() => setStage('idle')}
-        />
+        >
+          {Platform.OS === 'ios' && <Txt tone="textSoft">Backups made earlier keep their copy.</Txt>}
+          {premium && kind !== 'none' && (
+            <Notice kind="warning" text={`Premium goes too. ${PLAN_NAMES[kind]} is deleted and cannot be restored.`} />
+          )}
+        </ConfirmDialog>
       )}
     </>
   );

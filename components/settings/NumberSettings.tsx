@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { IconRow } from '@/components/IconRow';
-import { Pills } from '@/components/Pills';
-import { Txt } from '@/components/Txt';
-import { usePalette } from '@/components/use-look';
+import { IconRow } from '@/components/content/IconRow';
+import { Txt } from '@/components/content/Txt';
+import { IconButton } from '@/components/controls/IconButton';
+import { Pills } from '@/components/controls/Pills';
+import { usePalette } from '@/components/hooks/use-look';
 import { changeSettings, MAX_DECIMALS, useSettings } from '@/store/settings';
 
 import { SwitchRow } from './SwitchRow';
@@ -22,11 +22,25 @@ export function NumberSettings() {
     <>
       <IconRow icon="ellipsis-horizontal-outline" color={accent} name="Decimal places">
         <View style={styles.stepper}>
-          <IconButton icon="remove" spoken="Fewer decimal places" color={accent} fill={accentTint} onPress={step(-1)} />
+          <IconButton
+            repeats
+            icon="remove"
+            spoken="Fewer decimal places"
+            color={accent}
+            fill={accentTint}
+            onPress={step(-1)}
+          />
           <Txt testID="decimals" aria-live="polite" kind="strong" style={styles.count}>
             {decimals}
           </Txt>
-          <IconButton icon="add" spoken="More decimal places" color={accent} fill={accentTint} onPress={step(1)} />
+          <IconButton
+            repeats
+            icon="add"
+            spoken="More decimal places"
+            color={accent}
+            fill={accentTint}
+            onPress={step(1)}
+          />
         </View>
       </IconRow>
       <SwitchRow

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { IconRow } from '@/components/IconRow';
-import { useLook } from '@/components/use-look';
+import { IconRow } from '@/components/content/IconRow';
+import { useLook } from '@/components/hooks/use-look';
 import { CORNER, PRESSED, TOUCH_TARGET, type Palette } from '@/constants/tokens';
 import type { IconName } from '@/constants/tools';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { Swatch, Swatches } from '@/components/Swatch';
-import { usePalette } from '@/components/use-look';
+import { Swatch, Swatches } from '@/components/controls/Swatch';
+import { usePalette } from '@/components/hooks/use-look';
 import { FREE_THEME_ID, THEMES } from '@/constants/themes';
 import { usePremium, useThemeId } from '@/store/premium';
 import { changeSettings } from '@/store/settings';
@@ -23,7 +23,11 @@ export function ThemePicker() {
             color={theme[scheme].accent}
             isChosen={isCurrent}
             icon={isLocked ? 'lock-closed-outline' : undefined}
-            onPress={() => (isLocked ? router.navigate('/paywall') : !isCurrent && changeSettings({ themeId }))}
+            onPress={() =>
+              isLocked
+                ? router.navigate({ pathname: '/paywall', params: { theme: theme.name } })
+                : !isCurrent && changeSettings({ themeId })
+            }
           />
         );
       })}

@@ -1,45 +1,61 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import type { Decimal } from '@/lib/decimal';
-import { equation } from '@/lib/equation';
-import { toDuration } from '@/lib/tools/time';
+import { AnswerPanel, AnswerLine } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
+import { Button } from '@/components/controls/Button';
+import { Decimal } from '@/lib/decimal';
+import { isUsable } from '@/lib/tools/read-field';
+import { toDuration, toWords } from '@/lib/tools/time';
 
-import { Panel } from '../Panel';
-import { Pills } from '../Pills';
-import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { useFigures } from '../tools/use-figures';
-import { DurationField, useDuration } from './DurationField';
+import { DurationRow, type Row } from './DurationRow';
 
-const OPERATIONS = [
-  { value: '+', label: 'Add' },
-  { value: '−', label: 'Subtract' },
-] as const;
+const FEWEST_ROWS = 2;
+
+const blankRow = (id: number): Row => ({ id, text: '', reading: {}, isSubtracted: false });
+
+function signedHours({ reading, isSubtracted }: Row): Decimal {
+  const hours = reading.read?.value ?? Decimal.ZERO;
+  return isSubtracted ? hours.negate() : hours;
+}
 
 export function DurationSum() {
   const figures = useFigures();
-  const [first, second] = [useDuration(), useDuration()];
-  const [operation, setOperation] = useState<'+' | '−'>('+');
-  const total = second.value && first.value?.add(operation === '+' ? second.value : second.value.negate());
-  const write = (hours: Decimal) => figures.duration(toDuration(hours));
+  const [rows, setRows] = useState(() => Array.from({ length: FEWEST_ROWS }, (_, id) => blankRow(id)));
+  const replace = useCallback(
+    (id: number, next?: Row) => setRows((all) => all.flatMap((row) => (row.id === id ? (next ?? []) : row))),
+    [],
+  );
+  const add = () =>
+    setRows((all) => [...all, { ...blankRow(Math.max(...all.map(({ id }) => id)) + 1), autoFocus: true }]);
+  const readings = rows.map((row) => row.reading);
+  const total = readings.every(isUsable) && readings.some(({ read }) => read) && Decimal.sum(rows.map(signedHours));
 
   return (
     <>
       <Panel>
-        <DurationField label="First duration" {...first.field} />
-        <Pills label="Operation" options={OPERATIONS} value={operation} onChange={setOperation} />
-        <DurationField label="Second duration" {...second.field} />
+        {rows.map((row, index) => (
+          <DurationRow
+            key={row.id}
+            row={row}
+            place={index + 1}
+            isRemovable={rows.length > FEWEST_ROWS}
+            onReplace={replace}
+          />
+        ))}
+        <Button kind="soft" icon="add" label="Add a row" onPress={add} />
       </Panel>
-      {first.value && second.value && total ? (
+      {total ? (
         <AnswerPanel
           caption="Total"
-          figure={write(total)}
-          sentence={equation(`${write(first.value)} ${operation} ${write(second.value)}`, write(total))}
+          figure={figures.duration(toDuration(total))}
+          sentence={figures.duration(toWords(total))}
         >
           <AnswerLine label="In decimal hours" figure={figures.result(total)} />
         </AnswerPanel>
       ) : (
-        <NoResult caption="Total" fields={[first, second]} prompt="Enter two durations." />
+        <NoResult caption="Total" fields={readings} prompt="Enter the durations. Tap a row’s + to subtract it." />
       )}
     </>
   );

@@ -1,9 +1,9 @@
+import { AnswerPanel } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
+import { NumberField } from '@/components/fields/NumberField';
 import { equation } from '@/lib/equation';
 import { toHoursMinutes } from '@/lib/tools/time';
 
-import { Panel } from '../Panel';
-import { NumberField } from '../NumberField';
-import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { useFigures } from '../tools/use-figures';
 import { useNumber } from '../tools/use-number';
@@ -18,11 +18,11 @@ export function FromDecimalHours() {
       <Panel>
         <NumberField label="Decimal hours" unit="h" signed {...hours.field} />
       </Panel>
-      {hours.value && result ? (
+      {hours.read && result ? (
         <AnswerPanel
           caption="Hours and minutes"
           figure={result}
-          sentence={equation(`${figures.typed(hours.value)} h`, result)}
+          sentence={equation(`${figures.typed(hours.read)} h`, result)}
         />
       ) : (
         <NoResult caption="Hours and minutes" fields={[hours]} prompt="Enter a number of hours." />

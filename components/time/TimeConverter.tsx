@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pills } from '@/components/controls/Pills';
 import { SPACE } from '@/constants/tokens';
 
-import { Pills } from '../Pills';
 import { DurationSum } from './DurationSum';
 import { FromDecimalHours } from './FromDecimalHours';
 import { TimeDifference } from './TimeDifference';

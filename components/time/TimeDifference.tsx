@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { spanBetween, toDuration } from '@/lib/tools/time';
+import { AnswerPanel, AnswerLine } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { timeBetween, toDuration } from '@/lib/tools/time';
 
-import { Panel } from '../Panel';
-import { DateTimeField } from '../DateTimeField';
-import { AnswerPanel, AnswerLine } from '../AnswerPanel';
 import { FieldRow } from '../tools/FieldRow';
 import { useFigures } from '../tools/use-figures';
 
@@ -12,7 +12,7 @@ export function TimeDifference() {
   const figures = useFigures();
   const [start, setStart] = useState('09:00');
   const [end, setEnd] = useState('17:00');
-  const { hours, crossesMidnight } = spanBetween(start, end);
+  const { hours, crossesMidnight } = timeBetween(start, end);
 
   return (
     <>

@@ -1,21 +1,24 @@
+import { useState } from 'react';
+
+import { AnswerPanel } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
 import { equation } from '@/lib/equation';
 import { toDuration } from '@/lib/tools/time';
 
-import { Panel } from '../Panel';
-import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { useFigures } from '../tools/use-figures';
-import { DurationField, useDuration } from './DurationField';
+import { DurationField, readDurationField } from './DurationField';
 
 export function ToDecimalHours() {
   const figures = useFigures();
-  const duration = useDuration();
-  const hours = duration.value;
+  const [text, setText] = useState('');
+  const duration = readDurationField(text);
+  const hours = duration.read?.value;
 
   return (
     <>
       <Panel>
-        <DurationField label="Duration" {...duration.field} />
+        <DurationField label="Duration" value={text} onChangeText={setText} reading={duration} />
       </Panel>
       {hours ? (
         <AnswerPanel

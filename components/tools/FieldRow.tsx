@@ -1,14 +1,17 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 
-/** Fields side by side, or one under another where the screen is narrow. */
+const NARROWEST_FIELD = 140;
+
+/** Fields side by side, or one under another where the screen is narrow or the text large. */
 export function FieldRow({ children }: { children: ReactNode }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (
-        <View style={styles.cell}>{child}</View>
+        <View style={{ flexGrow: 1, flexBasis: NARROWEST_FIELD * fontScale, maxWidth: '100%' }}>{child}</View>
       ))}
     </View>
   );
@@ -16,5 +19,4 @@ export function FieldRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  cell: { flexGrow: 1, flexBasis: 140 },
 });

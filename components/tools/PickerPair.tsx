@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/controls/IconButton';
+import { PickerField } from '@/components/fields/PickerField';
+import { usePalette } from '@/components/hooks/use-look';
 import { CORNER, SPACE } from '@/constants/tokens';
-
-import { IconButton } from '../IconButton';
-import { PickerField } from '../PickerField';
-import type { Choice } from '../PickerSheet';
-import { usePalette } from '../use-look';
+import type { Choice } from '@/lib/search';
 
 interface Props {
   options: readonly Choice<string>[];
@@ -38,6 +37,7 @@ export function PickerPair({ options, from, to, onChange, errorOf }: Props) {
       </View>
       <View style={styles.swap}>
         <IconButton
+          repeats
           icon="swap-vertical-outline"
           spoken="Swap"
           color={palette.accent}

@@ -1,21 +1,22 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { router, type Href } from 'expo-router';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { paintPanel } from '@/components/Panel';
-import { IconTile } from '@/components/IconTile';
-import { Txt } from '@/components/Txt';
-import { useLook } from '@/components/use-look';
+import { IconTile } from '@/components/content/IconTile';
+import { paintPanel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Tap } from '@/components/controls/Tap';
+import { useLook } from '@/components/hooks/use-look';
 import { PRESSED } from '@/constants/tokens';
 import type { Tool } from '@/constants/tools';
-import { usePremium } from '@/store/premium';
+import { useIsLocked } from '@/store/premium';
 
 /** A locked tile leads to its route like any other, and the route shows the Paywall. */
 export function ToolTile({ tool }: { tool: Tool }) {
   const [{ card }, palette] = useLook(paintPanel);
-  const isLocked = !usePremium() && tool.premium;
+  const isLocked = useIsLocked(tool);
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={isLocked ? `${tool.name}, locked` : tool.name}
       onPress={() => router.navigate(`/tools/${tool.route}` as Href)}
@@ -29,7 +30,7 @@ export function ToolTile({ tool }: { tool: Tool }) {
         <Txt kind="strong">{tool.name}</Txt>
         <Txt kind="hint">{tool.hint}</Txt>
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,60 +1,64 @@
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { UNIT_CATEGORIES, type UnitCategory } from '@/constants/units';
+import { AnswerPanel } from '@/components/content/AnswerPanel';
+import { Panel } from '@/components/content/Panel';
+import { Pills } from '@/components/controls/Pills';
+import { NumberField } from '@/components/fields/NumberField';
+import { UNIT_CATEGORIES } from '@/constants/units';
 import { equation } from '@/lib/equation';
-import { convertUnit, otherSpellings, readingRule, type Unit } from '@/lib/tools/units';
+import { unitChoice } from '@/lib/tools/unit-choice';
+import { calculateShort, convertUnit, readingRule, type Unit } from '@/lib/tools/units';
+import { useUnitInputs } from '@/store/tool-inputs';
 
-import { Panel } from '../Panel';
-import { NumberField } from '../NumberField';
-import { Pills } from '../Pills';
-import { AnswerPanel } from '../AnswerPanel';
 import { NoResult } from '../tools/NoResult';
 import { PickerPair } from '../tools/PickerPair';
 import { useFigures } from '../tools/use-figures';
-import { useNumber } from '../tools/use-number';
+import { useQuantity } from '../tools/use-number';
 
-const CATEGORY_OPTIONS = UNIT_CATEGORIES.map(({ name }, value) => ({ value, label: name }));
-
-const choiceOf = (unit: Unit) => ({
-  value: unit.symbol,
-  label: unit.name,
-  detail: unit.symbol,
-  keywords: otherSpellings(unit),
-});
-const opening = (category: UnitCategory) => ({ category, from: category.units[0], to: category.units[1] });
+const CATEGORY_OPTIONS = UNIT_CATEGORIES.map(({ name }) => ({ value: name, label: name }));
 
 export function UnitConverter() {
-  const figures = useFigures();
-  const [{ category, from, to }, setChoice] = useState(opening(UNIT_CATEGORIES[0]));
-  const reading = useNumber({ rule: readingRule(from) });
-  const unitOf = (symbol: string) => category.units.find((unit) => unit.symbol === symbol) ?? from;
-  const result = reading.value && figures.result(convertUnit(reading.value, from, to));
-
+  const { category, pairs } = useUnitInputs();
+  const { name, units } = UNIT_CATEGORIES.find((each) => each.name === category) ?? UNIT_CATEGORIES[0];
+  const chosen = (side: 0 | 1) => units.find(({ symbol }) => symbol === pairs[name]?.[side]) ?? units[side];
+  const [from, to] = [chosen(0), chosen(1)];
   return (
     <>
       <Pills
         label="Category"
         options={CATEGORY_OPTIONS}
-        value={UNIT_CATEGORIES.indexOf(category)}
-        onChange={(index) => {
-          const next = UNIT_CATEGORIES[index];
-          if (next && next !== category) setChoice(opening(next));
-        }}
+        value={name}
+        onChange={(next) => useUnitInputs.setState({ category: next })}
       />
-      <Panel>
-        <NumberField label="Value" unit={from.symbol} signed={!!from.offset} {...reading.field} />
+      <Conversion {...{ from, to }}>
         <PickerPair
-          options={category.units.map(choiceOf)}
+          options={units.map(unitChoice)}
           from={from.symbol}
           to={to.symbol}
-          onChange={(first, second) => setChoice({ category, from: unitOf(first), to: unitOf(second) })}
+          onChange={(...pair) => useUnitInputs.setState({ pairs: { ...pairs, [name]: pair } })}
         />
+      </Conversion>
+    </>
+  );
+}
+
+/** The pickers are its `children`, so that a key does not draw them again. */
+function Conversion({ from, to, children }: { from: Unit; to: Unit; children: ReactNode }) {
+  const figures = useFigures();
+  const reading = useQuantity({ unit: from.symbol, rule: readingRule(from) });
+  const converted = reading.read && convertUnit(reading.read.tree, from, to);
+  const inFull = converted && figures.formula(converted);
+  return (
+    <>
+      <Panel>
+        <NumberField label="Value" unit={from.symbol} signed={!!from.offset} {...reading.field} />
+        {children}
       </Panel>
-      {reading.value && result ? (
+      {reading.read && converted && inFull ? (
         <AnswerPanel
           caption="Result"
-          figure={result}
-          sentence={equation(`${figures.typed(reading.value)} ${from.symbol}`, `${result} ${to.symbol}`)}
+          figure={figures.formula(converted, calculateShort)}
+          sentence={equation(`${figures.typed(reading.read)} ${from.symbol}`, `${inFull} ${to.symbol}`)}
         />
       ) : (
         <NoResult caption="Result" fields={[reading]} prompt="Enter a value to convert." />

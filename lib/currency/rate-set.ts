@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { Decimal } from '@/lib/decimal';
 import { roundMoney } from '@/lib/money';
 
+import { REPLACED_BY_EURO } from './replaced';
+
 export const BASE = 'EUR';
 
 const currencyCode = z
@@ -23,10 +25,10 @@ export const rateSetSchema = z.object({
 
 export type RateSet = z.infer<typeof rateSetSchema>;
 
-export const currenciesOf = (set: RateSet) => [BASE, ...Object.keys(set.rates)].sort();
+export const currenciesOf = (set: RateSet) => [BASE, ...Object.keys({ ...set.rates, ...REPLACED_BY_EURO })].sort();
 
 function perEuro(set: RateSet, code: string): Decimal | undefined {
-  const text = code === BASE ? '1' : set.rates[code];
+  const text = code === BASE ? '1' : (REPLACED_BY_EURO[code]?.rate ?? set.rates[code]);
   return text === undefined ? undefined : Decimal.from(text);
 }
 

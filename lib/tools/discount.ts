@@ -1,6 +1,5 @@
 import type { Decimal } from '@/lib/decimal';
 
-import { percentOf } from './percentage';
 import { allOf, HUNDRED, notNegative, placesAtMost, zeroToHundred } from './rules';
 
 export const priceRule = (places: number) => allOf(notNegative, placesAtMost(places));
@@ -12,6 +11,8 @@ export interface Sale {
   /** The one discount that does what all of them do together, in percent. */
   overall: Decimal;
 }
+
+const percentOf = (percent: Decimal, whole: Decimal) => whole.multiply(percent).divide(HUNDRED);
 
 /** Only the final price is rounded, once, to `places`. The saving is what remains, so the two add up to `price`. */
 export function applyDiscounts(price: Decimal, discounts: readonly Decimal[], places: number): Sale {

@@ -2,6 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 
 import { Decimal } from '@/lib/decimal';
+import { roundedQuotient, signOf, type Integer } from '@/lib/decimal/integer';
 
 import { aboveZero, allOf, placesAtMost, zeroToHundred, type Rule } from './rules';
 
@@ -18,7 +19,10 @@ const TERM_RANGE: Record<TermUnit, string> = {
 };
 
 export const principalRule = (places: number) => allOf(aboveZero, placesAtMost(places));
-export const rateRule = allOf(zeroToHundred, placesAtMost(MAX_RATE_PLACES));
+/** It limits the denominator, so that 6⅓ passes. */
+const shortRate: Rule = (rate) =>
+  rate.reduced().den.greater(10 ** MAX_RATE_PLACES) ? `At most ${MAX_RATE_PLACES} decimal places` : undefined;
+export const rateRule = allOf(zeroToHundred, shortRate);
 export const termRule =
   (unit: TermUnit): Rule =>
   (term) => {
@@ -54,8 +58,10 @@ export interface Repayment {
   lastPayment: Decimal;
   totalPaid: Decimal;
   totalInterest: Decimal;
-  /** Shorter than the term if the rounded payment clears the loan early. */
-  instalments: Instalment[];
+  /** Of payments. Fewer than the term's months if the rounded payment clears the loan early. */
+  count: number;
+  /** The table, which is too long to make at each key. */
+  listInstalments: () => Instalment[];
 }
 
 function exactPayment({ principal, months }: Loan, monthlyRate: Decimal): Decimal {
@@ -65,26 +71,38 @@ function exactPayment({ principal, months }: Loan, monthlyRate: Decimal): Decima
 
 /** The payment and each month's interest are rounded half up, and the last payment clears the balance. */
 export function planRepayment(loan: Loan): Repayment {
-  const { months, places } = loan;
+  const { principal, months, places } = loan;
   const monthlyRate = loan.annualRate.divide(Decimal.from(1200)).reduced();
-  const level = exactPayment(loan, monthlyRate).round(places);
+  // The months are reckoned in whole minor units, which is several times quicker than in fractions.
+  const toUnits = (amount: Decimal) => amount.multiply(Decimal.from(10 ** places)).nearestInteger();
+  const toAmount = (units: Integer) => Decimal.scaled(units, -places);
+  const level = toUnits(exactPayment(loan, monthlyRate));
 
-  const instalments: Instalment[] = [];
-  let balance = loan.principal.round(places);
+  const rows: Record<'payment' | 'interest' | 'balance', Integer>[] = [];
+  let balance = toUnits(principal);
   let payment = level;
-  for (let number = 1; balance.sign > 0; number++) {
-    const interest = balance.multiply(monthlyRate).round(places);
+  while (signOf(balance) > 0) {
+    const interest = roundedQuotient(balance.multiply(monthlyRate.num), monthlyRate.den).units;
     const owed = balance.add(interest);
-    if (number === months || owed.compare(level) < 0) payment = owed;
+    if (rows.length + 1 === months || owed.lesser(level)) payment = owed;
     balance = owed.subtract(payment);
-    instalments.push({ number, payment, interest, repaid: payment.subtract(interest), balance });
+    rows.push({ payment, interest, balance });
   }
+  const totalPaid = toAmount(level.multiply(rows.length - 1).add(payment));
   return {
-    payment: level,
-    lastPayment: payment,
-    totalPaid: Decimal.sum(instalments.map((row) => row.payment)),
-    totalInterest: Decimal.sum(instalments.map((row) => row.interest)),
-    instalments,
+    payment: toAmount(level),
+    lastPayment: toAmount(payment),
+    totalPaid,
+    totalInterest: totalPaid.subtract(principal),
+    count: rows.length,
+    listInstalments: () =>
+      rows.map((row, index) => ({
+        number: index + 1,
+        payment: toAmount(row.payment),
+        interest: toAmount(row.interest),
+        repaid: toAmount(row.payment.subtract(row.interest)),
+        balance: toAmount(row.balance),
+      })),
   };
 }
 

@@ -1,35 +1,35 @@
-/** A duration as people type it, in hours: `1:30`, `26:15:30`, `1h 30m`, `1h30`, `90 min`, `1,5`. */
-import { readNumber, type NumberReading, type ReadOptions } from '@/lib/calculator';
+/** A duration as people type it, in hours: `1:30`, `26:15:30`, `1h 30m`, `1h30`, `90 min`, `1,5`, `1½`. */
+import { canFinish, readNumber, refuse, type NumberReading } from '@/lib/calculator/read-number';
+import { fold } from '@/lib/calculator/text/characters';
+import type { ReadOptions } from '@/lib/calculator/text/reader';
 import { Decimal } from '@/lib/decimal';
 
 import { SIXTY } from './time';
 
 const MAX_DURATION_LENGTH = 100;
 
-const SIGN = /^[+\-−–]/;
-const FULL_WIDTH = /[\uff01-\uff5e]/g;
-/** The scripts that `readNumber` reads: ASCII, Arabic-Indic and Persian. */
-const DIGITS = '0-9\u0660-\u0669\u06f0-\u06f9';
-const AMOUNT = String.raw`([${DIGITS}.,٫][${DIGITS}.,٫٬'’\s]*)`;
-const CLOCK = new RegExp(String.raw`^${AMOUNT}?:\s*([${DIGITS}]{1,2})(?:\s*:\s*([${DIGITS}]{1,2}))?\s*h?$`, 'u');
+// No other signs than a fraction's: 9-5 is not 4 hours, and 5×7:30 is not 35:30.
+const AMOUNT = String.raw`([\d.,٫¼-¾⅐-⅞][\d.,٫¼-¾⅐-⅞/⁄'\s]*)`;
+const HOURS = '(?:h|hrs?|hours?)';
+const BETWEEN = String.raw`(?:\.(?!\d))?[\s,]*(?:and\s+(?=\S))?`;
+const CLOCK = new RegExp(String.raw`^${AMOUNT}?:\s*(\d\d?)(?:\s*:\s*(\d\d?))?\s*${HOURS}?$`);
 const WORDED = new RegExp(
-  String.raw`^(?:${AMOUNT}(?:h|hrs?|hours?)[\s,]*)?(?:${AMOUNT}(?:m|mins?|minutes?)[\s,]*)?(?:${AMOUNT}(?:s|secs?|seconds?))?$`,
-  'u',
+  String.raw`^(?:${AMOUNT}${HOURS}${BETWEEN})?(?:${AMOUNT}(?:m|mins?|minutes?)${BETWEEN})?(?:${AMOUNT}(?:s|secs?|seconds?)\.?)?$`,
 );
-const HOURS_THEN_MINUTES = new RegExp(String.raw`^${AMOUNT}h\s*([${DIGITS}]{1,2})$`, 'u');
-const HOURS_ALONE = new RegExp(`^${AMOUNT}$`, 'u');
+const HOURS_THEN_MINUTES = new RegExp(String.raw`^${AMOUNT}${HOURS}\s*(\d\d?)$`);
+const HOURS_ALONE = new RegExp(`^${AMOUNT}$`);
 
-const refuse = (message: string): NumberReading => ({ ok: false, message });
+/** What could finish a half-typed duration: digits, a denominator or a unit. */
+const ENDINGS = ['9', '99', '/99', 's'];
+const WORDS = ['hour', 'minute', 'second', 'and 9s'];
 
-export function readDuration(typed: string, options: ReadOptions): NumberReading {
-  if (typed.length > MAX_DURATION_LENGTH) return refuse(`Too long: over ${MAX_DURATION_LENGTH} characters`);
-  const signed = typed
-    .replace(FULL_WIDTH, (char) => char.normalize('NFKC'))
+const tidied = (typed: string) =>
+  fold(typed)
     .replace(/\p{Cf}/gu, '')
-    .trim()
-    .toLowerCase();
-  const text = signed.replace(SIGN, '').trim();
+    .trim();
 
+function hoursOf(signed: string, options: ReadOptions): NumberReading {
+  const text = signed.replace(/^[+-]\s*/, '');
   const clock = CLOCK.exec(text) ?? HOURS_THEN_MINUTES.exec(text);
   const parts = (clock ?? HOURS_ALONE.exec(text) ?? WORDED.exec(text))?.slice(1);
   if (!parts?.some(Boolean)) return refuse('Enter a duration, such as 1:30 or 1h 30m');
@@ -44,6 +44,22 @@ export function readDuration(typed: string, options: ReadOptions): NumberReading
       return refuse(`${index === 1 ? 'Minutes' : 'Seconds'} must be below 60`);
     hours = hours.add(read.value.divide(SIXTY.pow(index)));
   }
-  const isNegative = SIGN.test(signed) && !signed.startsWith('+');
-  return { ok: true, value: isNegative ? hours.negate() : hours };
+  return { ok: true, value: signed.startsWith('-') ? hours.negate() : hours };
+}
+
+export function readDuration(typed: string, options: ReadOptions): NumberReading {
+  if (typed.length > MAX_DURATION_LENGTH) return refuse(`Too long: over ${MAX_DURATION_LENGTH} characters`);
+  const text = tidied(typed);
+  const read = hoursOf(text, options);
+  return read.ok
+    ? read
+    : { ...read, isUnfinished: canFinish(text, ENDINGS, WORDS, (longer) => hoursOf(longer, options)) };
+}
+
+/** A bare number is hours. Where it may well have been meant otherwise, this says what to type instead. */
+export function otherMeaning(typed: string): string | undefined {
+  const text = tidied(typed);
+  const [, hours, minutes] = /^(\d{1,3})[.,٫]([0-5]\d)$/.exec(text) ?? [];
+  if (Number(minutes) > 0) return `For ${hours} h ${Number(minutes)} min, type ${hours}:${minutes}.`;
+  return /^[1-9]\d\d?$/.test(text) ? `For minutes, type ${text}m.` : undefined;
 }

@@ -1,22 +1,22 @@
 /** Durations are exact numbers of hours. */
 import type { Shown } from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
+import { secondOfDay } from '@/lib/time-of-day';
 
 export const SIXTY = Decimal.from(60);
-const MINUTES_IN_DAY = 24 * 60;
+const SECONDS_IN_DAY = 24 * 3600;
 
-export interface Span {
+export interface TimeElapsed {
   hours: Decimal;
   crossesMidnight: boolean;
 }
 
-const minuteOfDay = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-
 /** From one `HH:mm` forward to the next. They have no date, so no clock change counts. */
-export function spanBetween(start: string, end: string): Span {
-  const minutes = minuteOfDay(end) - minuteOfDay(start);
-  const crossesMidnight = minutes < 0;
-  return { hours: Decimal.from(crossesMidnight ? minutes + MINUTES_IN_DAY : minutes).divide(SIXTY), crossesMidnight };
+export function timeBetween(start: string, end: string): TimeElapsed {
+  const seconds = secondOfDay(end) - secondOfDay(start);
+  const crossesMidnight = seconds < 0;
+  const hours = Decimal.from(crossesMidnight ? seconds + SECONDS_IN_DAY : seconds).divide(SIXTY.pow(2));
+  return { hours, crossesMidnight };
 }
 
 /** The whole duration is rounded before it is split, so no part can show 60. */
@@ -38,3 +38,14 @@ export const toHoursMinutes = (hours: Decimal) => toClock(hours, 1);
 
 /** h:mm, or h:mm:ss to the nearest second if minutes cannot hold it. */
 export const toDuration = (hours: Decimal) => toClock(hours, hours.multiply(SIXTY).isWhole() ? 1 : 2);
+
+/** `7 h 18 min`, which cannot be taken for anything else. */
+export function toWords(hours: Decimal): Shown {
+  const { text, rounded } = toDuration(hours);
+  const counts = text.replace('-', '').split(':');
+  const parts = ['h', 'min', 's'].flatMap((unit, index) => {
+    const count = counts[index]?.replace(/^0+/, '');
+    return count ? `${count} ${unit}` : [];
+  });
+  return { text: (text.startsWith('-') ? '-' : '') + (parts.join(' ') || '0 min'), rounded };
+}

@@ -1,6 +1,17 @@
+import {
+  calculate,
+  calculateDigits,
+  type CalcSettings,
+  type Shown,
+  type Tree,
+  type ValueOrError,
+} from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
 
+import { minus, over, plus, times } from './formula';
 import { notNegative, type Rule } from './rules';
+
+const SHORT_DIGITS = 6;
 
 /** A reading in this unit is (reading + offset) × size in its category's base unit. */
 export interface Unit {
@@ -11,15 +22,18 @@ export interface Unit {
   offset?: Decimal;
 }
 
-export function convertUnit(value: Decimal, from: Unit, to: Unit): Decimal {
-  const base = value.add(from.offset ?? Decimal.ZERO).multiply(from.size);
-  return base.divide(to.size).subtract(to.offset ?? Decimal.ZERO);
+export function convertUnit(reading: Tree, from: Unit, to: Unit): Tree {
+  const base = times(plus(reading, from.offset ?? Decimal.ZERO), from.size);
+  return minus(over(base, to.size), to.offset ?? Decimal.ZERO);
 }
 
-/** A name as people search for it: in the plural, and in American spelling. */
-export function otherSpellings({ name }: Unit): string {
-  const plural = `${name}s`.replace(/foots$/i, 'feet').replace(/inchs$/i, 'inches');
-  return `${plural} ${plural.replace('tres', 'ters')}`;
+/** Six significant digits, but every digit before the point, and never more than the decimals setting gives. */
+export function calculateShort(tree: Tree, settings: CalcSettings): ValueOrError<Shown> {
+  const [full, short] = [calculate(tree, settings), calculateDigits(tree, settings.angle, SHORT_DIGITS)];
+  if (!full.ok || !short.ok) return full;
+  const cutsWholeDigits = /E\d/.test(short.value.text) && !full.value.text.includes('E');
+  if (cutsWholeDigits) return calculate(tree, { ...settings, decimals: 0 });
+  return short.value.text.length < full.value.text.length ? short : full;
 }
 
 export function readingRule({ offset }: Unit): Rule {

@@ -54,17 +54,19 @@ describe('conversion', () => {
     ['108.75', 'USD', 'EUR', '100'],
     ['1000000', 'GBP', 'JPY', '191071429'],
     ['0.4', 'EUR', 'USD', '0.44'],
+    ['100000', 'EUR', 'BGN', '195583'],
+    ['753.45', 'HRK', 'USD', '108.75'],
     ['12.34', 'CHF', 'CHF', '12.34'],
   ])('%s %s in %s', (amount, from, to, expected) => {
     expect(exchange(Decimal.from(amount), crossRate(SET, from, to), to).toString()).toBe(expected);
   });
 
   test('has no rate for a currency outside the feed', () => {
-    expect([crossRate(SET, 'HRK', 'EUR'), crossRate(SET, 'EUR', 'HRK')]).toEqual([undefined, undefined]);
+    expect([crossRate(SET, 'RUB', 'EUR'), crossRate(SET, 'EUR', 'RUB')]).toEqual([undefined, undefined]);
   });
 
-  test('offers the feed and the euro', () =>
-    expect(currenciesOf(SET)).toEqual(['BGN', 'CHF', 'EUR', 'GBP', 'JPY', 'USD']));
+  test('offers the feed, the euro and the two that it replaced', () =>
+    expect(currenciesOf(SET)).toEqual(['BGN', 'CHF', 'EUR', 'GBP', 'HRK', 'JPY', 'USD']));
 });
 
 describe('freshness', () => {

@@ -28,15 +28,15 @@ test.each([
   ['1', '6', 1, '1.01', '1.01', '0.01'],
   ['0.01', '0', 600, '0.00', '0.01', '0.00'],
 ])('%s at %s percent over %i months', (principal, rate, months, ...expected) => {
-  const { payment, lastPayment, totalInterest, instalments } = plan(principal, rate, months);
+  const { payment, lastPayment, totalInterest, count } = plan(principal, rate, months);
   expect([payment, lastPayment, totalInterest].map((money) => money.toFixed(2))).toEqual(expected);
-  expect(instalments).toHaveLength(months);
+  expect(count).toBe(months);
 });
 
 test('the table stops at zero when the rounded payment clears the loan early', () => {
-  const { payment, lastPayment, instalments } = plan('100', '0', 600);
-  expect([payment.toFixed(2), lastPayment.toFixed(2), instalments.length]).toEqual(['0.17', '0.04', 589]);
-  expect(plan('3', '0', 600).instalments).toHaveLength(300);
+  const { payment, lastPayment, count } = plan('100', '0', 600);
+  expect([payment.toFixed(2), lastPayment.toFixed(2), count]).toEqual(['0.17', '0.04', 589]);
+  expect(plan('3', '0', 600).count).toBe(300);
 });
 
 test('a currency with no minor unit is paid in whole units', () => {
@@ -60,7 +60,7 @@ test('any loan has the payment of the formula and a table that adds up', () => {
       expect(result.payment.toFixed(places)).toBe(formula.toFixed(places));
 
       let owed = new Big(principal);
-      const rows = result.instalments.map((row) => {
+      const rows = result.listInstalments().map((row) => {
         const interest = owed.mul(rate).div(1200).toDecimalPlaces(places);
         owed = owed.add(interest).sub(row.payment.toString());
         return interest.eq(row.interest.toString()) && owed.eq(row.balance.toString()) && row.repaid.sign >= 0;
@@ -68,7 +68,12 @@ test('any loan has the payment of the formula and a table that adds up', () => {
       expect(rows).not.toContain(false);
       expect(owed.isZero()).toBe(true);
       expect(rows.length).toBeLessThanOrEqual(months);
-      expect(result.instalments.slice(0, -1).every((row) => row.payment.equals(result.payment))).toBe(true);
+      expect(
+        result
+          .listInstalments()
+          .slice(0, -1)
+          .every((row) => row.payment.equals(result.payment)),
+      ).toBe(true);
       expect(result.totalPaid.subtract(result.totalInterest).equals(d(principal))).toBe(true);
     }),
     { numRuns: 60 },
@@ -76,7 +81,7 @@ test('any loan has the payment of the formula and a table that adds up', () => {
 });
 
 test('the largest accepted loan builds no integer that Hermes would refuse', () => {
-  const rounded = jest.spyOn(Decimal.prototype, 'round');
+  const rounded = jest.spyOn(Decimal.prototype, 'nearestInteger');
   plan(`${'9'.repeat(30)}.999`, `99.${'9'.repeat(MAX_RATE_PLACES - 1)}7`, MAX_MONTHS, 3);
   const longest = Math.max(...rounded.mock.contexts.flatMap(({ num, den }) => [bitLength(num), bitLength(den)]));
   rounded.mockRestore();
@@ -97,6 +102,7 @@ test.each([
   [principalRule(2), '0.01', undefined],
   [rateRule, '0', undefined],
   [rateRule, '100', undefined],
+  [rateRule, '19/3', undefined],
   [rateRule, '100.01', 'Must be between 0 and 100'],
   [rateRule, '-0.1', 'Must be between 0 and 100'],
   [rateRule, '1.00000000001', 'At most 10 decimal places'],

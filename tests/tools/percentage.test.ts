@@ -1,5 +1,8 @@
+import { calculate } from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
 import { baseRule, percentChange, percentOf, shareOf } from '@/lib/tools/percentage';
+
+import { sum, valueOf } from './support';
 
 const d = Decimal.from;
 
@@ -16,7 +19,15 @@ test.each([
   [percentChange, '-50', '-25', '50'],
   [percentChange, '-50', '-75', '-50'],
   [percentChange, '-50', '50', '200'],
-])('%p of %s and %s is %s', (work, x, y, expected) => expect(work(d(x), d(y)).toString()).toBe(expected));
+])('%p of %s and %s is %s', (work, x, y, expected) => expect(valueOf(work(sum(x), sum(y))).toString()).toBe(expected));
+
+test.each([
+  [percentOf, '50', '√2', '0.7071067812', true],
+  [shareOf, '√2', '√8', '50', false],
+  [percentChange, 'π', 'π+1E-60', '3.1830988618E-59', true],
+])('%p of %s and %s shows as %s', (work, x, y, text, rounded) => {
+  expect(calculate(work(sum(x), sum(y)), { angle: 'deg', decimals: 10 }).value).toEqual({ text, rounded });
+});
 
 test('only a zero base is refused', () => {
   expect(baseRule(d('0.00'))).toMatch(/Cannot be 0/);

@@ -18,15 +18,28 @@ jest.mock('@/services/rates-url', () => ({
   },
 }));
 
+const mockNetwork = { isConnected: true };
+jest.mock('expo-network', () => ({ getNetworkStateAsync: async () => mockNetwork }));
+
 let answer;
 let requests;
-const server = createServer((_, response) => {
+const server = createServer((request, response) => {
   requests++;
-  answer(response);
+  answer(response, request);
 });
 const listen = (each) =>
   new Promise((done) => each.listen(0, '127.0.0.1', () => done(`http://127.0.0.1:${each.address().port}`)));
 const serve = (body, status = 200) => (answer = (response) => response.writeHead(status).end(body));
+const redirect = (response) => response.writeHead(302, { Location: '/moved' }).end();
+
+/** Promises the whole feed, sends half of it, and then does as told. */
+function serveHalf(then) {
+  const feed = ratesFeed('2025-03-17');
+  answer = (response) =>
+    response
+      .writeHead(200, { 'Content-Length': feed.length })
+      .write(feed.slice(0, feed.length / 2), () => then(response));
+}
 
 beforeAll(async () => void (mockUrl = await listen(server)));
 afterAll(() => {
@@ -37,6 +50,7 @@ beforeEach(async () => {
   sqlite.failure = undefined;
   await deleteAllData();
   requests = 0;
+  mockNetwork.isConnected = true;
   serve(ratesFeed());
 });
 
@@ -65,6 +79,8 @@ test.each([
   ['a bad rate', () => serve(BAD_FEEDS['a bad rate']), 'not valid'],
   ['an older date', () => serve(ratesFeed('2025-03-13', { USD: '9' })), 'older rates'],
   ['a server error', () => serve(ratesFeed('2025-03-17'), 503), 'error 503'],
+  ['a connection cut halfway', () => serveHalf((response) => response.destroy()), 'was cut off'],
+  ['endless redirects', () => (answer = redirect), 'could not be reached'],
   ['a dropped connection', () => (answer = (response) => response.destroy()), 'could not be reached'],
 ])('%s keeps the cached set, until a good reply clears the message', async (_, spoil, message) => {
   await refreshRates();
@@ -84,9 +100,27 @@ test.each([
   expect(useRates.getState().failure).toBeUndefined();
 });
 
-test('a server that never answers is given up on', async () => {
-  answer = () => {};
-  expect(await fetchRates(mockUrl, 20)).toEqual({ ok: false, message: 'The rates server took too long to answer.' });
+test('a redirect is followed', async () => {
+  answer = (response, { url }) => (url === '/moved' ? response.end(ratesFeed()) : redirect(response));
+  await refreshRates();
+  expect([(await readRates()).rates, requests]).toEqual([SAMPLE_RATES, 2]);
+});
+
+test('offline, only a refresh that is asked for is tried, and its failure is timed', async () => {
+  mockNetwork.isConnected = false;
+  serve('', 503);
+  await refreshRatesIfDue();
+  expect(requests).toBe(0);
+  await refreshRates();
+  expect([requests, useRates.getState().failedAt]).toEqual([1, expect.any(Date)]);
+});
+
+test.each([
+  ['never answers', () => (answer = () => {})],
+  ['stalls halfway', () => serveHalf(() => {})],
+])('a server that %s is given up on', async (_, stall) => {
+  stall();
+  expect(await fetchRates(mockUrl, 200)).toEqual({ ok: false, message: 'The rates server took too long to answer.' });
 });
 
 test('rates that cannot be saved are still used, and marked', async () => {

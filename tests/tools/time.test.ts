@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
 import { Decimal } from '@/lib/decimal';
-import { readDuration } from '@/lib/tools/read-duration';
-import { spanBetween, toDuration, toHoursMinutes } from '@/lib/tools/time';
+import { otherMeaning, readDuration } from '@/lib/tools/read-duration';
+import { timeBetween, toDuration, toHoursMinutes, toWords } from '@/lib/tools/time';
 
 const d = Decimal.from;
 const read = (text, decimalMark = '.') => {
-  const reading = readDuration(text, { decimalMark });
+  const reading = readDuration(text, { groupMark: decimalMark === '.' ? ',' : '.' });
   return reading.ok ? reading.value.toString() : reading.message;
 };
 
@@ -17,11 +17,17 @@ test.each([
   '1:30 h',
   '+1:30',
   '1h30',
+  '1hr30',
+  '1:30 hrs',
+  '1 hr. 30 min.',
+  '1 hour and 30 minutes',
   '1H 30M',
   '1 hour, 30 minutes',
   '90 min',
   '5,400s',
   '1.5',
+  '1½',
+  '1 1/2 hours',
   '1,5 hrs',
   '１：３０',
   '١:٣٠',
@@ -32,6 +38,7 @@ test.each([
   ['-0:45', '-0.75'],
   ['− 1h 30m', '-1.5'],
   [':45', '0.75'],
+  ['1h.6m', '1.01'],
   ['1,200:30', '1200.5'],
   ['0:00:01', '1/3600'],
   ['1:60', 'Minutes must be below 60'],
@@ -42,10 +49,22 @@ test.each([
   ['1'.repeat(101), 'Too long: over 100 characters'],
 ])('%j reads as %s', (text, expected) => expect(read(text)).toBe(expected));
 
-test.each(['', '-', 'h', '1:', '1:2:3:4', '1:-30', '30m 1h', '--1', 'soon', '1²', '1½', '1:300', '1:30 pm'])(
+test.each(['', '-', 'h', '1:', '1:2:3:4', '1:-30', '30m 1h', '--1', 'soon', '1²', '1:300', '1:30 pm'])(
   '%j is refused',
   (text) => expect(read(text)).toMatch(/^Enter a duration/),
 );
+
+test.each([
+  ['7.30', '7 h 18 min', 'For 7 h 30 min, type 7:30.'],
+  ['45', '45 h', 'For minutes, type 45m.'],
+  ['7.75', '7 h 45 min', undefined],
+  ['8', '8 h', undefined],
+  ['8.00', '8 h', undefined],
+  ['-0:05:09', '-5 min 9 s', undefined],
+  ['0', '0 min', undefined],
+])('%j is shown as %s', (text, words, tip) => {
+  expect([toWords(d(read(text))).text, otherMeaning(text)]).toEqual([words, tip]);
+});
 
 test('the locale decides an ambiguous mark', () =>
   expect([read('1,200'), read('1,200', ',')]).toEqual(['1200', '1.2']));
@@ -82,6 +101,6 @@ test.each([
   ['00:01', '00:00', '1439/60', true],
   ['08:00', '08:00', '0', false],
 ])('from %j to %j', (start, end, hours, crossesMidnight) => {
-  const span = spanBetween(start, end);
-  expect([span.hours.toString(), span.crossesMidnight]).toEqual([hours, crossesMidnight]);
+  const elapsed = timeBetween(start, end);
+  expect([elapsed.hours.toString(), elapsed.crossesMidnight]).toEqual([hours, crossesMidnight]);
 });

@@ -2,7 +2,9 @@ import * as fc from 'fast-check';
 
 import { UNIT_CATEGORIES } from '@/constants/units';
 import { Decimal } from '@/lib/decimal';
-import { convertUnit, otherSpellings, readingRule } from '@/lib/tools/units';
+import { calculateShort, convertUnit, readingRule } from '@/lib/tools/units';
+
+import { sum, valueOf } from './support';
 
 const d = Decimal.from;
 const UNITS = UNIT_CATEGORIES.flatMap(({ units }) => units);
@@ -26,7 +28,7 @@ const FACTS = `
   .map((fact) => /^(\S+) (.+) = (\S+) (.+)$/.exec(fact).slice(1));
 
 test.each(FACTS)('%s %s is exactly %s %s', (value, from, expected, to) => {
-  expect(convertUnit(d(value), unit(from), unit(to)).toString()).toBe(expected);
+  expect(valueOf(convertUnit(sum(value), unit(from), unit(to))).toString()).toBe(expected);
 });
 
 test('every unit has a fact above', () => {
@@ -39,12 +41,19 @@ test('a measure that differs by country says whose it is', () => {
 });
 
 test.each([
-  ['km', 'kilometers'],
-  ['mL', 'milliliters'],
-  ['ft²', 'square feet'],
-  ['in', 'inches'],
-  ['km/h', 'kilometers per hour'],
-])('%s is found as %s', (symbol, search) => expect(otherSpellings(unit(symbol)).toLowerCase()).toContain(search));
+  ['350', '°F', '°C', 10, '176.667', true],
+  ['350', '°F', '°C', 1, '176.7', true],
+  ['1', 'mi', 'ft', 10, '5280', false],
+  ['1000', 'km', 'ft', 10, '3280840', true],
+  ['1000', 'km', 'mm', 10, '1000000000', false],
+  ['999999.6', 'm', 'm', 10, '1000000', true],
+  ['1', 'mm', 'mi', 10, '6.21371E-7', true],
+  ['1E25', 'km', 'mi', 10, '6.21371E24', true],
+  ['π×3²', 'm²', 'ft²', 10, '304.342', true],
+])('%s %s in %s, at %i decimals, is %s for short', (value, from, to, decimals, text, rounded) => {
+  const converted = convertUnit(sum(value), unit(from), unit(to));
+  expect(calculateShort(converted, { angle: 'deg', decimals }).value).toEqual({ text, rounded });
+});
 
 test('converting there and back loses nothing', () => {
   const pairs = fc
@@ -52,8 +61,8 @@ test('converting there and back loses nothing', () => {
     .chain(({ units }) => fc.tuple(fc.constantFrom(...units), fc.constantFrom(...units)));
   fc.assert(
     fc.property(pairs, fc.bigInt(0n, 10n ** 30n), ([from, to], digits) => {
-      const value = d(`${digits}E-12`);
-      expect(convertUnit(convertUnit(value, from, to), to, from).equals(value)).toBe(true);
+      const text = `${digits}E-12`;
+      expect(valueOf(convertUnit(convertUnit(sum(text), from, to), to, from)).equals(d(text))).toBe(true);
     }),
   );
 });

@@ -155,9 +155,3 @@ export const NAME_OF_CURRENCY: Record<string, string> = {
   ZMW: 'Zambian Kwacha',
   ZWG: 'Zimbabwean Gold',
 };
-
-/** A currency as a picker lists it. */
-export function currencyChoice(code: string) {
-  const name = NAME_OF_CURRENCY[code];
-  return { value: code, label: name ? `${code} · ${name}` : code };
-}
