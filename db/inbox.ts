@@ -23,8 +23,10 @@ export interface RefusedClock {
 
 const EPOCH = 'inbox-epoch';
 const REFUSALS = 'inbox-refusals';
+/** A sender repeats only its last batch, which is at most 200 keys from the watch, so older ids are of no more use. */
+export const KEPT_IDS = 5000;
 
-/** "Delete all data" removes the record, so the next epoch begins even if the app stops before telling anyone. */
+/** "Delete all data" removes the record, so a new epoch begins even if the app stops before it has cleared a widget. */
 export async function currentEpoch(db: SQLiteDatabase): Promise<number> {
   const stored = await selectRecord<number>(db, EPOCH);
   if (stored !== undefined) return stored;
@@ -34,8 +36,16 @@ export async function currentEpoch(db: SQLiteDatabase): Promise<number> {
 }
 
 /** True the first time that it is given this id. */
-export const takeId = async (db: SQLiteDatabase, id: string) =>
-  (await db.runAsync('INSERT OR IGNORE INTO inbox (id) VALUES (?)', id)).changes > 0;
+async function takeId(db: SQLiteDatabase, id: string): Promise<boolean> {
+  const insert = 'INSERT OR IGNORE INTO inbox (id, position) SELECT ?, IFNULL(MAX(position), 0) + 1 FROM inbox';
+  return (await db.runAsync(insert, id)).changes > 0;
+}
+
+/** True the first time that it is given this press. The prefix leaves its id free for the message that it may cause. */
+export const takePress = (db: SQLiteDatabase, id: string) => takeId(db, `key:${id}`);
+
+const pruneIds = (db: SQLiteDatabase) =>
+  db.runAsync('DELETE FROM inbox WHERE position <= (SELECT MAX(position) FROM inbox) - ?', KEPT_IDS);
 
 export const selectRefusals = async (db: SQLiteDatabase) => (await selectRecord<RefusedClock[]>(db, REFUSALS)) ?? [];
 
@@ -44,7 +54,11 @@ export async function deleteRefusals(db: SQLiteDatabase, ids: string[]): Promise
   await putRecord(db, REFUSALS, kept);
 }
 
-async function punchClock(db: SQLiteDatabase, { direction, jobId, at }: ClockMessage, setup: Setup): Promise<Verdict> {
+async function clockInOrOut(
+  db: SQLiteDatabase,
+  { direction, jobId, at }: ClockMessage,
+  setup: Setup,
+): Promise<Verdict> {
   if (direction === 'out') return clockOut(db, jobId, at);
   return isPremium(setup.entitlement, new Date(at)) ? clockIn(db, jobId, at) : refuse('Clocking in needs Premium.');
 }
@@ -55,7 +69,7 @@ async function applyClock(
   setup: Setup,
 ): Promise<RefusedClock | undefined> {
   if (message.kind === 'broken-clock') return { id: message.id, reason: 'It could not be read.' };
-  const verdict = await punchClock(db, message, setup);
+  const verdict = await clockInOrOut(db, message, setup);
   if (verdict.ok) return undefined;
   const { id, direction, at, jobId } = message;
   return { id, reason: verdict.message, press: { direction, at, jobName: (await selectJob(db, jobId))?.name } };
@@ -71,8 +85,8 @@ export async function deliver(db: SQLiteDatabase, received: readonly unknown[], 
   for (const message of readMessages(received, setup.epoch)) {
     if (!(await takeId(db, message.id))) continue;
     if (message.kind === 'result') {
-      const { id, expression, result, at } = message;
-      await addHistory(db, { id, expression, result, mode: 'standard', createdAt: new Date(at).toISOString() });
+      const { id, expression, pieces, result, at } = message;
+      await addHistory(db, { id, expression, pieces, result, mode: 'standard', createdAt: new Date(at).toISOString() });
       delivery.hasResults = true;
     } else {
       const refusal = await applyClock(db, message, setup);
@@ -80,5 +94,6 @@ export async function deliver(db: SQLiteDatabase, received: readonly unknown[], 
       delivery.hasClockEvents = true;
     }
   }
+  await pruneIds(db);
   return delivery;
 }

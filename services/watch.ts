@@ -11,7 +11,7 @@ function open(message: Record<string, unknown>): unknown {
   }
 }
 
-/** Call it first: the library hands what it has been holding to the first listener of any kind. */
+/** Call it before `onWatchChange`. The library sends out the messages that came early as soon as it has any listener. */
 export function onWatchMessage(answer: (received: unknown) => Promise<unknown>): void {
   watchEvents.addListener('message', async (message, reply) => {
     const content = await answer(open(message));

@@ -1,7 +1,6 @@
 /** Keeps the widgets and the watch in step with the app. */
-import { AppState } from 'react-native';
-
 import { oneAtATime } from '@/lib/queue';
+import { onFront } from '@/services/ticker';
 
 import { preferences, useInbox } from './inbox';
 import { onPayChange } from './pay';
@@ -12,7 +11,9 @@ import { onWipe } from './wipe';
 /** Runs jobs one at a time, so that an older state is never drawn over a newer one. */
 export const inTurn = oneAtATime();
 
-/** The stores also fire when nothing has changed, and a phone rations the redraws of a widget. */
+export const warnOutOfDate = (error: unknown) => console.warn('A widget or the watch is out of date', error);
+
+/** What a redraw depends on. A phone limits a widget's redraws, and stores notify even when none of this has changed. */
 const summary = () => JSON.stringify([preferences(), hasPremium(), useInbox.getState().refusals.length > 0]);
 
 /**
@@ -20,8 +21,8 @@ const summary = () => JSON.stringify([preferences(), hasPremium(), useInbox.getS
  * Returns a function that runs it once more.
  */
 export function keepInStep(sync: () => Promise<unknown>): () => void {
-  // A sync that fails has acknowledged nothing, so the next one makes up for it.
-  const refresh = () => void inTurn(sync).catch((error) => console.warn('A widget or the watch is out of date', error));
+  // After a failed sync the messages are still waiting, and the next sync takes them.
+  const refresh = () => void inTurn(sync).catch(warnOutOfDate);
 
   let last = summary();
   const refreshIfChanged = () => {
@@ -32,7 +33,7 @@ export function keepInStep(sync: () => Promise<unknown>): () => void {
   for (const store of [useSettings, useEntitlement, useInbox]) store.subscribe(refreshIfChanged);
   onPayChange(refresh);
   onWipe(() => inTurn(sync));
-  AppState.addEventListener('change', (state) => state === 'active' && refresh());
+  onFront(refresh);
   refresh();
   return refresh;
 }

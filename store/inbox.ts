@@ -38,7 +38,8 @@ async function selectSetup(db: SQLiteDatabase): Promise<Setup> {
 export async function receive(
   collect: (db: SQLiteDatabase, setup: Setup) => Promise<readonly unknown[]> | readonly unknown[],
 ): Promise<Setup> {
-  // With the app closed, no screen has read these. The entitlement comes last, as it marks both as read.
+  // If a widget or the watch started the app, nothing has loaded these yet. The entitlement is loaded last, so its
+  // presence means that the settings are there too.
   if (!useEntitlement.getState().entitlement) await loadSettings().then(loadEntitlement);
 
   const { delivery, refusals, setup } = await inTransaction(async (db) => {

@@ -1,8 +1,8 @@
-/** The phone's side of the talk with the watch. `targets/watch/Messages.swift` is the other. */
+/** Answers the watch's messages. `targets/watch/Messages.swift` declares the same messages for the watch. */
 import { z } from 'zod';
 
 import { paintKeys, paletteFor, WATCH_KEYS } from '@/constants/companions';
-import { takeId } from '@/db/inbox';
+import { takePress } from '@/db/inbox';
 import { readOut } from '@/lib/companion/keypad';
 import { isWiped, momentSchema } from '@/lib/companion/messages';
 import type { Setup } from '@/lib/companion/setup';
@@ -25,8 +25,7 @@ async function reply({ epoch: knownEpoch, presses }: z.infer<typeof requestSchem
     const taps: StampedTap[] = [];
     for (const { id, key, at } of presses) {
       const stamp = { id, at, epoch: knownEpoch };
-      // The id itself is left for the result that the key may bring.
-      if (!isWiped(stamp, epoch) && (await takeId(db, `key:${id}`))) taps.push({ tap: { kind: 'key', key }, stamp });
+      if (!isWiped(stamp, epoch) && (await takePress(db, id))) taps.push({ tap: { kind: 'key', key }, stamp });
     }
     return taps;
   });

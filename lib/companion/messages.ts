@@ -1,6 +1,10 @@
 /** What the widgets and the watch hand to the inbox. A widget imports only the types, which keeps zod out of it. */
 import { z } from 'zod';
 
+import type { KeptResult } from '@/lib/calculator';
+import type { Pieces } from '@/lib/calculator/pieces';
+import { isKeptResult, isSum } from '@/lib/calculator/sum/stored';
+
 const LAST_MOMENT = Date.UTC(9999, 11, 31);
 
 const idSchema = z.string().min(1).max(100);
@@ -15,23 +19,24 @@ const stampSchema = z.object({
   epoch: momentSchema,
 });
 
-const keptSchema = z.union([
-  z.object({ exact: z.string().regex(/^-?\d+(\.\d+|\/[1-9]\d*)?$/) }),
-  z.object({ mid: z.string().regex(/^-?\d+$/), radius: z.string().regex(/^\d+$/), exponent: z.int32() }),
-]);
-
 const resultSchema = stampSchema.extend({
   kind: z.literal('result'),
   expression: z.string().min(1),
-  result: z.object({ text: z.string().regex(/^-?\d+(\.\d+)?(E-?\d+)?$/), rounded: z.boolean(), value: keptSchema }),
+  // A message that an earlier version queued has no pieces.
+  pieces: z.custom<Pieces>(isSum).optional(),
+  result: z.custom<KeptResult>(isKeptResult),
 });
 
-export const punchSchema = z.object({ kind: z.literal('clock'), direction: z.enum(['in', 'out']), jobId: idSchema });
+export const clockPressSchema = z.object({
+  kind: z.literal('clock'),
+  direction: z.enum(['in', 'out']),
+  jobId: idSchema,
+});
 
-const messageSchema = z.discriminatedUnion('kind', [resultSchema, stampSchema.extend(punchSchema.shape)]);
+const messageSchema = z.discriminatedUnion('kind', [resultSchema, stampSchema.extend(clockPressSchema.shape)]);
 
 export type Stamp = z.infer<typeof stampSchema>;
-export type Punch = z.infer<typeof punchSchema>;
+export type ClockPress = z.infer<typeof clockPressSchema>;
 export type Message = z.infer<typeof messageSchema>;
 export type ClockMessage = Extract<Message, { kind: 'clock' }>;
 

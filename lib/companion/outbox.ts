@@ -16,8 +16,15 @@ export interface OutboxState extends WidgetState {
   idPrefix: string;
 }
 
-/** Shows the shift as the last waiting clock event leaves it. */
-function foresee(state: OutboxState): OutboxState {
+export const emptyState = (setup: Setup, idPrefix: string): OutboxState => ({
+  setup,
+  idPrefix,
+  editor: EMPTY_EDITOR,
+  outbox: [],
+});
+
+/** Turns the clock button to match the last clock press that the app has not yet taken. */
+function withWaitingClock(state: OutboxState): OutboxState {
   const { setup, outbox } = state;
   const { job } = setup;
   const last = outbox
@@ -31,7 +38,7 @@ export function tapWithOutbox(state: OutboxState, tap: Tap, at: number): OutboxS
   const { setup, outbox, idPrefix } = state;
   const stamp = { id: `${idPrefix}:${outbox.length}`, at, epoch: setup.epoch };
   const { editor, messages } = applyTap(state.editor, tap, setup.settings, stamp);
-  return foresee({ ...state, editor, outbox: [...outbox, ...messages] });
+  return withWaitingClock({ ...state, editor, outbox: [...outbox, ...messages] });
 }
 
 /** The state once the app has taken the first `taken` messages. Nothing is kept from an earlier epoch. */
@@ -41,6 +48,6 @@ export function acknowledge(
   setup: Setup,
   idPrefix: string,
 ): OutboxState {
-  if (state?.setup.epoch !== setup.epoch) return { setup, idPrefix, editor: EMPTY_EDITOR, outbox: [] };
-  return foresee({ setup, idPrefix, editor: state.editor, outbox: state.outbox.slice(taken) });
+  if (state?.setup.epoch !== setup.epoch) return emptyState(setup, idPrefix);
+  return withWaitingClock({ setup, idPrefix, editor: state.editor, outbox: state.outbox.slice(taken) });
 }

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { PAY_LINK } from '@/constants/companions';
 import { paletteOf } from '@/constants/themes';
+import { BUTTONS } from '@/plugins/android-widget-edits';
 import { resetStores } from '@/store/create-store';
 import { dismissRefusals, useInbox } from '@/store/inbox';
 import { startShift } from '@/store/pay';
@@ -9,7 +12,7 @@ import { deleteAllData } from '@/store/wipe';
 
 import { sqlite } from '../support/expo-sqlite';
 import { native, Platform } from './react-native';
-import { addJob, freshInstall, history, HOUR, keysOf, openApp, settle, shifts, START, wait } from './support';
+import { addJob, freshInstall, history, HOUR, keysOf, launch, openApp, settle, shifts, START, wait } from './support';
 
 jest.mock('react-native', () => jest.requireActual('./react-native'));
 
@@ -24,10 +27,16 @@ const display = (id) => texts(id).slice(0, 2);
 const clockButton = () => views().findLast(({ clickAction }) => clickAction);
 
 const runTask = (task) => native.tasks.RNWidgetBackgroundTask({ ...info(1), ...task });
-const click = ({ clickAction, clickActionData }, pressedAt = Date.now()) =>
-  runTask({ widgetAction: 'WIDGET_CLICK', clickAction, clickActionData: JSON.stringify(clickActionData), pressedAt });
+const click = ({ clickAction, clickActionData }, { pressedAt = Date.now(), pressId = randomUUID() } = {}) =>
+  runTask({
+    widgetAction: 'WIDGET_CLICK',
+    clickAction,
+    clickActionData: JSON.stringify(clickActionData),
+    pressedAt,
+    pressId,
+  });
 
-/** Android does not wait for one press to be handled before it starts the next. */
+/** All at once, as after a press that took longer than Android waits for it. */
 async function type(text) {
   const buttons = keysOf(text).map((key) => views().find(({ clickActionData }) => clickActionData?.key === key));
   await Promise.all(buttons.map((button) => click(button)));
@@ -39,7 +48,7 @@ beforeAll(() => {
     getWidgetInfo: async (name) => (name === 'Calculator' ? [info(1), info(2)] : []),
     drawWidgetById: (picture, _name, id) => (drawn[id] = picture),
   };
-  jest.requireActual('@/widgets/start.android');
+  return launch('android');
 });
 beforeEach(() => freshInstall());
 
@@ -73,12 +82,26 @@ test('a new or resized widget is drawn, and a click that is not ours changes not
   expect(display()).toEqual(['12', '12']);
 });
 
+test('the native layout has a button for everything that can be pressed', () =>
+  expect(views().filter(({ clickAction }) => clickAction)).toHaveLength(BUTTONS.length));
+
+test('a press that Android hands over twice counts once', async () => {
+  await addJob();
+  for (const button of [views().find(({ clickActionData }) => clickActionData?.key === '7'), clockButton()]) {
+    const pressId = randomUUID();
+    await click(button, { pressId });
+    await click(button, { pressId });
+  }
+  expect(display()).toEqual(['7', '7']);
+  expect(await shifts()).toHaveLength(1);
+});
+
 test('a shift gets the time of the press, however late the handler runs', async () => {
   expect(clockButton()).toMatchObject({ clickAction: 'OPEN_URI', clickActionData: { uri: PAY_LINK } });
   await addJob();
   expect(clockButton().accessibilityLabel).toBe('Clock in · Café');
   wait(HOUR);
-  await click(clockButton(), START);
+  await click(clockButton(), { pressedAt: START });
   expect(clockButton().accessibilityLabel).toBe('Clock out · Café');
   await click(clockButton());
   expect(await shifts()).toEqual([{ jobId: 'cafe', startAt: START, endAt: START + HOUR, earnings: '10' }]);
@@ -104,6 +127,14 @@ test('it says so when a press cannot be stored', async () => {
   sqlite.failure = undefined;
   await openApp();
   expect(clockButton().accessibilityLabel).toBe('Clock in · Café');
+});
+
+test('a redraw that fails ends its task, and the key still counts', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(native.modules.AndroidWidget, 'getWidgetInfo').mockRejectedValueOnce(new Error('no home screen'));
+  await type('12');
+  expect(display()).toEqual(['12', '12']);
+  warn.mockRestore();
 });
 
 test('"Delete all data" clears it', async () => {

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { inTransaction } from '@/db/database';
+import { KEPT_IDS, takePress } from '@/db/inbox';
 import { resetStores } from '@/store/create-store';
 import { forgetAll, loadHistory, useHistory } from '@/store/history';
 import { dismissRefusals, readSetup, receive, useInbox } from '@/store/inbox';
@@ -69,6 +71,19 @@ test('a late result takes its place by time in an open History, and a deleted on
   expect(await history()).toEqual([]);
 });
 
+test('only the newest ids are kept, and they are known however long a sender stays away', async () => {
+  await receive(async (db) => {
+    for (let n = 0; n < KEPT_IDS + 100; n++) await takePress(db, `${n}`);
+    return [result(1, 1)];
+  });
+  expect(await inTransaction((db) => db.getFirstAsync('SELECT COUNT(*) AS ids FROM inbox'))).toEqual({ ids: KEPT_IDS });
+  setClock(START + 1000 * 24 * HOUR);
+  await offer(result(1, 1));
+  expect(await history()).toEqual(['1×1=1']);
+  const isNew = (n) => inTransaction((db) => takePress(db, `${n}`));
+  expect([await isNew(100), await isNew(101)]).toEqual([true, false]);
+});
+
 test('a shift is priced, and the pay screens are told', async () => {
   const listener = jest.fn();
   const stop = onPayChange(listener);
@@ -91,7 +106,8 @@ test.each([
 });
 
 test('a press inside a shift that was added by hand is refused, with its job and time', async () => {
-  await storeShift({ id: 'hand', jobId: 'cafe', start: START, end: START + 4 * HOUR, breaks: [], note: '' });
+  const zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  await storeShift({ id: 'hand', jobId: 'cafe', start: START, end: START + 4 * HOUR, zone, breaks: [], note: '' });
   await offer(clock('in', 1));
   expect(useInbox.getState().refusals).toMatchObject([
     { press: { direction: 'in', jobName: 'Café', at: START + HOUR } },

@@ -51,3 +51,5 @@ const flatten = (node) => [node, ...[node.props.children ?? []].flat().flatMap(f
 /** Every view that is drawn, in order. */
 export const views = (environment = {}) =>
   flatten(engine.__expoWidgetRender(stored.timeline[0].props, { colorScheme: 'light', ...environment }));
+
+export const placeholderViews = () => flatten(engine.__expoWidgetRender(undefined, { colorScheme: 'light' }));

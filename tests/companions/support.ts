@@ -1,12 +1,13 @@
 import { inTransaction, withDatabase } from '@/db/database';
 import { selectHistory } from '@/db/history';
 import { upsertJob } from '@/db/jobs';
-import { rulesFromText } from '@/lib/pay/rules';
 import { inTurn } from '@/store/companions';
+import { firstScreenDrawn, reportFirstScreen } from '@/store/first-screen';
 import { payChanged } from '@/store/pay';
 import { purchase } from '@/store/premium';
 import { deleteAllData } from '@/store/wipe';
 
+import { jobWith } from '../pay/support';
 import { sqlite } from '../support/expo-sqlite';
 import { native } from './react-native';
 
@@ -21,6 +22,12 @@ export const wait = (ms) => setClock(Date.now() + ms);
 /** Lets every sync that is under way, and each that it sets off, finish. */
 export async function settle() {
   for (let round = 0; round < 3; round++) await inTurn(() => new Promise(setImmediate));
+}
+
+export async function launch(platform) {
+  jest.requireActual(`@/widgets/start.${platform}`);
+  reportFirstScreen();
+  await firstScreenDrawn;
 }
 
 export async function openApp() {
@@ -41,19 +48,7 @@ export async function freshInstall(now = START) {
 
 export async function addJob(id = 'cafe', name = 'Café', kind = 'lifetime') {
   await purchase(kind);
-  const rules = rulesFromText({
-    baseRate: '10',
-    currency: 'EUR',
-    nightStart: '22:00',
-    nightEnd: '06:00',
-    nightMultiplier: '1.5',
-    weekendMultiplier: '1',
-    overtimeAfterHours: null,
-    overtimeMultiplier: '1',
-  });
-  await inTransaction((db) =>
-    upsertJob(db, { id, name, colour: '#4F46E5', createdAt: new Date().toISOString(), rules }),
-  );
+  await inTransaction((db) => upsertJob(db, jobWith(id, { weekendMultiplier: '1' }, name)));
   payChanged();
   await settle();
 }

@@ -10,7 +10,7 @@ import { changeSettings } from '@/store/settings';
 import { deleteAllData } from '@/store/wipe';
 
 import { sqlite } from '../support/expo-sqlite';
-import { native } from './react-native';
+import { AppState, native } from './react-native';
 import { freshInstall, history, HOUR, keysOf, settle, START, wait } from './support';
 import { structsIn } from './swift';
 import samples from './watch-samples.json';
@@ -47,6 +47,8 @@ beforeAll(() => {
     replyToMessageWithId: (id, reply) => replyHandlers.get(id)(reply),
     updateApplicationContext: ({ json }) => (context = JSON.parse(json)),
   };
+  // As when the watch starts the app: no screen is ever drawn.
+  AppState.currentState = 'background';
   jest.requireActual('@/widgets/start.ios');
 });
 beforeEach(() => freshInstall());

@@ -12,7 +12,7 @@ const onTap = (tap: Tap) => ({ clickAction: 'TAP', clickActionData: tap });
 
 const WHOLE = { width: 'match_parent', height: 'match_parent', borderRadius: CORNER.key } as const;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
-/** Android shares out only the room that is left, so equal rows and keys start from no size. */
+/** On Android `flex` divides only the space left after each view's own size, so a size of 0 makes them all equal. */
 const ROW = { flex: 1, height: 0, width: 'match_parent', flexDirection: 'row', flexGap: SIZE.gap } as const;
 const KEY = { flex: 1, width: 0, height: 'match_parent', borderRadius: CORNER.field, ...CENTRED } as const;
 const BAR = { width: 'match_parent', paddingHorizontal: SPACE.m, borderRadius: CORNER.field } as const;
@@ -57,7 +57,7 @@ function keypad(state: WidgetState, scheme: Scheme) {
         </FlexWidget>
       ))}
       <FlexWidget
-        {...(clock.punch ? onTap(clock.punch) : { clickAction: 'OPEN_URI', clickActionData: { uri: PAY_LINK } })}
+        {...(clock.press ? onTap(clock.press) : { clickAction: 'OPEN_URI', clickActionData: { uri: PAY_LINK } })}
         accessibilityLabel={clock.label}
         style={{ ...BAR, ...CENTRED, height: SIZE.clock, backgroundColor: hex(palette.accentTint) }}
       >

@@ -22,14 +22,16 @@ import type { Tap } from '@/lib/companion/keypad';
 import { tapWithOutbox, type OutboxState } from '@/lib/companion/outbox';
 
 import { SIZE, viewWidget } from '../view';
+import { PLACEHOLDER } from './placeholder';
 
 export interface WidgetProps {
   /** An `OutboxState` as JSON, since props are stored in a property list, which has no null. */
   state: string;
 }
 
-export function layout(props: WidgetProps, environment: WidgetEnvironment) {
-  const state = JSON.parse(props.state) as OutboxState;
+/** iOS gives no props when it draws a placeholder, such as while the widget is being added. */
+export function layout(props: WidgetProps | undefined, environment: WidgetEnvironment) {
+  const state = props?.state ? (JSON.parse(props.state) as OutboxState) : PLACEHOLDER;
   const scheme = environment.colorScheme === 'dark' ? 'dark' : 'light';
   const { palette, line, figure, figureInk, rows, clock } = viewWidget(state, scheme, new Date());
 
@@ -95,11 +97,11 @@ export function layout(props: WidgetProps, environment: WidgetEnvironment) {
           ))}
         </HStack>
       ))}
-      {clock.punch ? (
+      {clock.press ? (
         // The target names the direction, so a second tap before the redraw does not undo the first.
         <Button
-          target={`clock-${clock.punch.direction}`}
-          onPress={onTap(clock.punch)}
+          target={`clock-${clock.press.direction}`}
+          onPress={onTap(clock.press)}
           modifiers={[buttonStyle('plain')]}
         >
           {clockFace}

@@ -10,7 +10,7 @@ import { LAYOUT_SOURCE } from './bundle.generated';
 import type { layout, WidgetProps } from './Layout';
 
 export function connectWidget(): void {
-  // The library's own Babel plugin also puts source text where the type names a function.
+  // The type asks for a function, but the library needs its source text, which its Babel plugin would otherwise make.
   const widget = createWidget<WidgetProps>(WIDGET_NAME, LAYOUT_SOURCE as unknown as typeof layout);
 
   async function readState(): Promise<OutboxState | undefined> {
