@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { BlankSlate } from '@/components/BlankSlate';
-import { Frame } from '@/components/Frame';
+import { BlankSlate } from '@/components/content/BlankSlate';
+import { Button } from '@/components/controls/Button';
+import { Frame } from '@/components/frame/Frame';
 
 export default function NotFoundRoute() {
   return (

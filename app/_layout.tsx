@@ -2,13 +2,18 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 
-import { RefusedClocks } from '@/components/RefusedClocks';
-import { useLaunch } from '@/components/use-launch';
-import { PaletteContext } from '@/components/use-look';
+import { TapGuard } from '@/components/controls/Tap';
+import { gateTools } from '@/components/frame/gate-tools';
+import { RefusedClocks } from '@/components/frame/RefusedClocks';
+import { useLaunch } from '@/components/frame/use-launch';
+import { PaletteContext } from '@/components/hooks/use-look';
 import { paletteOf } from '@/constants/themes';
 import { useThemeId } from '@/store/premium';
 
-export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/frame/CrashScreen';
+
+/** A screen that a link opens has the tabs beneath it, to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootStack() {
   const isReady = useLaunch();
@@ -17,14 +22,17 @@ export default function RootStack() {
   return (
     <PaletteContext value={palette}>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          title: 'Calculator Pay Tracker',
-          contentStyle: { backgroundColor: palette.page },
-        }}
-      />
-      <RefusedClocks />
+      <TapGuard>
+        <Stack
+          screenLayout={gateTools}
+          screenOptions={{
+            headerShown: false,
+            title: 'Calculator Pay Tracker',
+            contentStyle: { backgroundColor: palette.page },
+          }}
+        />
+        <RefusedClocks />
+      </TapGuard>
     </PaletteContext>
   );
 }

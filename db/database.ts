@@ -8,8 +8,10 @@ async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync('calculator.db');
   const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version < MIGRATIONS.length) {
-    const sql = `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`;
-    await db.withTransactionAsync(() => db.execAsync(sql));
+    await db.withTransactionAsync(async () => {
+      for (const step of MIGRATIONS.slice(version)) await (typeof step === 'string' ? db.execAsync(step) : step(db));
+      await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    });
   }
   return db;
 }

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '@/components/use-look';
+import { usePalette } from '@/components/hooks/use-look';
 import { TAB_BAR_HEIGHT, TYPEFACE } from '@/constants/tokens';
 
 const TAB_ITEMS = [

@@ -1,17 +1,18 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
 
-import { Panel, paintPanel } from '@/components/Panel';
-import { Frame } from '@/components/Frame';
-import { IconRow } from '@/components/IconRow';
-import { Notice } from '@/components/Notice';
+import { IconRow } from '@/components/content/IconRow';
+import { Notice } from '@/components/content/Notice';
+import { Panel, paintPanel } from '@/components/content/Panel';
+import { Txt } from '@/components/content/Txt';
+import { Tap } from '@/components/controls/Tap';
+import { Frame } from '@/components/frame/Frame';
+import { useLook } from '@/components/hooks/use-look';
 import { describePremium } from '@/components/paywall/describe-premium';
 import { DeleteAllData } from '@/components/settings/DeleteAllData';
 import { NumberSettings } from '@/components/settings/NumberSettings';
 import { ThemePicker } from '@/components/settings/ThemePicker';
-import { Txt } from '@/components/Txt';
-import { useLook } from '@/components/use-look';
+import { WhereDataStays } from '@/components/settings/WhereDataStays';
 import { PRESSED } from '@/constants/tokens';
 import { useEntitlement, usePremium } from '@/store/premium';
 import { useSettings } from '@/store/settings';
@@ -24,7 +25,7 @@ export default function SettingsRoute() {
   return (
     <Frame isTab title="Settings">
       {isUnsaved && <Notice text="Settings are not being saved. If the app is open twice, close the other one." />}
-      <Pressable
+      <Tap
         role="button"
         onPress={() => router.navigate('/paywall')}
         style={({ pressed }) => [card, pressed && PRESSED]}
@@ -37,7 +38,7 @@ export default function SettingsRoute() {
         >
           <Ionicons aria-hidden name="chevron-forward" size={18} color={palette.textSoft} />
         </IconRow>
-      </Pressable>
+      </Tap>
       <Txt kind="caption">Theme</Txt>
       <Panel>
         <ThemePicker />
@@ -48,9 +49,7 @@ export default function SettingsRoute() {
       </Panel>
       <Txt kind="caption">Your data</Txt>
       <Panel>
-        <Txt kind="hint">
-          There are no ads and no accounts. Your data stays on this device, apart from photos that you send to Scan.
-        </Txt>
+        <WhereDataStays />
         <DeleteAllData />
       </Panel>
     </Frame>

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Frame } from '@/components/Frame';
+import { Frame } from '@/components/frame/Frame';
 import { ToolTile } from '@/components/tools/ToolTile';
 import { SPACE } from '@/constants/tokens';
 import { CATALOGUE } from '@/constants/tools';

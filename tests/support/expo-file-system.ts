@@ -20,6 +20,9 @@ class Entry {
 
 export class Directory extends Entry {
   create() {}
+  list() {
+    return this.contents.map((uri) => new File(uri));
+  }
 }
 
 export class File extends Entry {

@@ -25,6 +25,7 @@ export async function openDatabaseAsync() {
       await getAllAsync(...query);
       return { changes: db.getRowsModified() };
     },
+    serializeAsync: async () => db.export(),
     async execAsync(sql) {
       if (sqlite.failure) throw sqlite.failure;
       db.exec(sql);

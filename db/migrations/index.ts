@@ -1,5 +1,15 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import { migrateHistory } from './6-history';
+import { migrateInbox } from './6-inbox';
+import { migratePay } from './6-pay';
+import { migrateScans } from './6-scans';
+
+/** SQL, or a function for what SQL alone cannot do. It runs inside a transaction. */
+type Migration = string | ((db: SQLiteDatabase) => Promise<void>);
+
 /** Entry n takes the database from version n to n + 1. Add entries; never change a released one. */
-export const MIGRATIONS = [
+export const MIGRATIONS: Migration[] = [
   `CREATE TABLE history (
      position INTEGER PRIMARY KEY AUTOINCREMENT,
      id TEXT NOT NULL UNIQUE,
@@ -53,4 +63,7 @@ export const MIGRATIONS = [
    CREATE INDEX shiftsByJob ON shifts (jobId, endAt);
    CREATE UNIQUE INDEX runningShifts ON shifts (jobId) WHERE endAt IS NULL;`,
   `CREATE TABLE inbox (id TEXT PRIMARY KEY) WITHOUT ROWID;`,
+  async (db) => {
+    for (const migrate of [migrateHistory, migratePay, migrateScans, migrateInbox]) await migrate(db);
+  },
 ];
