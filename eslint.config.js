@@ -11,20 +11,27 @@ const WIPED_THROUGH = {
   'expo-file-system': 'services/files.ts',
 };
 
-const layering = LAYERS.slice(1).map((layer, index) => ({
-  files: [`${layer}/**`],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      { patterns: [...LAYERS.slice(0, index + 1).map((above) => `@/${above}/*`), ...(layer === 'lib' ? NATIVE : [])] },
-    ],
-  },
+const FOLDERS = [...LAYERS, 'widgets', 'server', 'scripts', 'tests', 'e2e'];
+const downFrom = (layer) => LAYERS.slice(LAYERS.indexOf(layer));
+
+/** The folders that each one may import from. A widget's handler enters at the store, as a screen does. */
+const MAY_IMPORT = {
+  ...Object.fromEntries(LAYERS.map((layer) => [layer, downFrom(layer)])),
+  widgets: ['widgets', ...downFrom('store')],
+  server: ['server', 'lib'],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+  target,
+  from: FOLDERS.filter((folder) => !allowed.includes(folder)),
+  message: `${target}/ imports only from ${allowed.join(', ')}.`,
 }));
 
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'ios', 'android', '.expo', 'test-results', '**/*.generated.js'] },
   expo,
-  ...layering,
+  { rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  { files: ['lib/**', 'server/**'], rules: { 'no-restricted-imports': ['error', { patterns: NATIVE }] } },
   {
     ignores: [...Object.values(WIPED_THROUGH)],
     rules: {
