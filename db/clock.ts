@@ -5,13 +5,14 @@
 import { randomUUID } from 'expo-crypto';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-import { canUndo, plansLeftBy, timesAfter, type ClockAction, type ClockOut } from '@/lib/pay/clock';
+import { canUndo, timesAfter, type ClockAction, type ClockOut } from '@/lib/pay/clock';
 import { deviceZone } from '@/lib/pay/device-zone';
 import { wholeSecond } from '@/lib/pay/intervals';
+import { givenBack } from '@/lib/pay/plans';
 import { refuse, type Instant, type Job, type Verdict } from '@/lib/pay/types';
 
 import { jobOfRow, type JobRow } from './jobs';
-import { deleteShift, restoreShifts, saveShifts } from './shift-changes';
+import { deleteShift, reopenShift, saveShifts } from './shift-changes';
 import { selectRunningShift, selectShift } from './shifts';
 
 const ALREADY_RUNNING = refuse('A shift is already running for this job.');
@@ -46,7 +47,7 @@ export async function applyClockAction(
   const saved = await saveShifts(db, [{ ...running, ...result.times }], at);
   if (!saved.ok) return saved;
   if (action === 'clockOut') {
-    const record: ClockOut = { at, running, plans: saved.displaced.map((plan) => ({ ...plan, pay: null })) };
+    const record: ClockOut = { at, running };
     await db.runAsync('UPDATE jobs SET lastClockOut = ? WHERE id = ?', [JSON.stringify(record), jobId]);
   }
   return { ok: true };
@@ -68,24 +69,26 @@ export async function undoClockOut(db: SQLiteDatabase, jobId: string, now: Insta
   const last = await selectLastClockOut(db, jobId);
   if (!last || !canUndo(last, now)) return refuse('It is too late to undo this. Correct the shift’s times instead.');
   if (await selectRunningShift(db, jobId)) return ALREADY_RUNNING;
-  await restoreShifts(db, [last.running, ...last.plans], now);
+  await reopenShift(db, last.running, now);
   return { ok: true };
 }
 
-/** `correct` edits or deletes the shift. If that is the one last clocked out, plans get back the time that it gives up. */
+/** `correct` edits or deletes the shift. Plans that gave way to it get back the time that it gives up. */
 export async function correctShift(
   db: SQLiteDatabase,
   id: string,
   now: Instant,
   correct: () => Promise<Verdict | void>,
 ): Promise<Verdict> {
-  const stored = await selectShift(db, id);
-  const last = stored && (await selectLastClockOut(db, stored.jobId));
-  const verdict = await correct();
-  if (verdict && !verdict.ok) return verdict;
+  const clocked = await selectShift(db, id);
+  const verdict = (await correct()) ?? { ok: true };
+  if (!verdict.ok || !clocked) return verdict;
+  const corrected = await selectShift(db, id);
   // One at a time, as a plan whose time another shift has taken since is refused and stays away.
-  if (last?.running.id === id)
-    for (const plan of plansLeftBy(last, await selectShift(db, id))) await saveShifts(db, [plan], now);
+  for (const plan of clocked.displaced) {
+    const entry = givenBack(plan, await selectShift(db, plan.id), clocked, corrected);
+    if (entry) await saveShifts(db, [entry], now);
+  }
   return { ok: true };
 }
 

@@ -6,7 +6,7 @@ import { maxTime } from 'date-fns/constants';
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { firstDifference } from '@/lib/pay/rule-history';
-import { effectOfHistory, repriced, surroundingsOf, withHistory, withShift } from '@/lib/pay/shift-changes';
+import { effectOfHistory, repriced, shiftOf, surroundingsOf, withHistory, withShift } from '@/lib/pay/shift-changes';
 import { refuse, type Instant, type Job, type Shift, type ShiftEntry, type Verdict } from '@/lib/pay/types';
 import { anywhereOn } from '@/lib/pay/zones';
 
@@ -38,12 +38,8 @@ async function replaceShifts(db: SQLiteDatabase, before: readonly Shift[], after
     await db.runAsync('UPDATE jobs SET lastClockOut = NULL WHERE id = ?', jobId);
 }
 
-/** Adds all of the entries or none, each in place of any shift with its id. `displaced` are the plans that gave way. */
-export async function saveShifts(
-  db: SQLiteDatabase,
-  entries: readonly ShiftEntry[],
-  now: Instant,
-): Promise<Verdict<{ displaced: Shift[] }>> {
+/** Adds all of the entries or none, each in place of any shift with its id. */
+export async function saveShifts(db: SQLiteDatabase, entries: readonly ShiftEntry[], now: Instant): Promise<Verdict> {
   const before = await selectSurroundings(db, entries, now);
   let shifts = before;
   for (const entry of entries) {
@@ -53,12 +49,14 @@ export async function saveShifts(
     shifts = verdict.shifts;
   }
   await replaceShifts(db, before, shifts);
-  const displaced = before.filter((shift) => !shifts.includes(shift) && entries.every(({ id }) => id !== shift.id));
-  return { ok: true, displaced };
+  return { ok: true };
 }
 
-/** Puts back shifts as they were before the last change to their job. */
-export async function restoreShifts(db: SQLiteDatabase, shifts: readonly Shift[], now: Instant): Promise<void> {
+/** Puts back a shift as it was while `running`, with the plans that have given way to it since. */
+export async function reopenShift(db: SQLiteDatabase, running: Shift, now: Instant): Promise<void> {
+  const [job, ended] = [await selectJob(db, running.jobId), await selectShift(db, running.id)];
+  if (!job || !ended) return;
+  const shifts = [running, ...ended.displaced.map((plan) => shiftOf(plan, job, running.start))];
   const before = await selectSurroundings(db, shifts, now);
   const others = before.filter((stored) => shifts.every(({ id }) => id !== stored.id));
   await replaceShifts(db, before, [...others, ...shifts]);

@@ -4,9 +4,9 @@ import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 import { Decimal } from '@/lib/decimal';
 import { remembered } from '@/lib/pay/collections';
 import { UNSET_RULES, type Band, type PayRules } from '@/lib/pay/rules';
-import type { Instant, Interval, OpenInterval, Pay, Shift } from '@/lib/pay/types';
+import type { Instant, Interval, OpenInterval, Pay, Shift, ShiftEntry } from '@/lib/pay/types';
 
-const rowOf = ({ id, jobId, start, end, breaks, zone, note, rules, isEnteredAhead, pay }: Shift) => ({
+const rowOf = ({ id, jobId, start, end, breaks, zone, note, rules, isEnteredAhead, displaced, pay }: Shift) => ({
   id,
   jobId,
   startAt: start,
@@ -16,6 +16,7 @@ const rowOf = ({ id, jobId, start, end, breaks, zone, note, rules, isEnteredAhea
   note,
   rules: JSON.stringify(rules),
   isEnteredAhead: Number(isEnteredAhead),
+  displaced: JSON.stringify(displaced),
   earnings: pay && pay.earnings.toString(),
   bands: pay && JSON.stringify(pay.bands),
 });
@@ -57,6 +58,7 @@ async function select(db: SQLiteDatabase, where: string, ...values: SQLiteBindVa
     note: row.note,
     rules: rulesOfRow(row),
     isEnteredAhead: row.isEnteredAhead === 1,
+    displaced: JSON.parse(row.displaced) as ShiftEntry[],
     pay: payOfRow(row),
   }));
 }

@@ -50,7 +50,7 @@ export function LiveShift({ job, running, nearby, last, clockOut }: Props) {
   const isOnBreak = running && openBreakOf(running);
   const undoable = !running && clockOut && canUndo(clockOut, now) ? clockOut : undefined;
   const standing = besideTheClock(nearby, now);
-  const displaced = undoable?.plans ?? nearby.filter((shift) => !standing.includes(shift));
+  const displaced = (undoable && last?.displaced) ?? nearby.filter((shift) => !standing.includes(shift));
   const correctable = running ?? (premium ? last : undefined);
 
   return (

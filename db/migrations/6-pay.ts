@@ -45,6 +45,7 @@ export async function migratePay(db: SQLiteDatabase): Promise<void> {
      ALTER TABLE jobs ADD COLUMN lastClockOut TEXT;
      ALTER TABLE shifts ADD COLUMN zone TEXT NOT NULL DEFAULT 'UTC';
      ALTER TABLE shifts ADD COLUMN isEnteredAhead INTEGER NOT NULL DEFAULT 0;
+     ALTER TABLE shifts ADD COLUMN displaced TEXT NOT NULL DEFAULT '[]';
      DROP INDEX shiftsByStart;`,
   );
   for (const job of await db.getAllAsync<Rules & { id: string }>('SELECT * FROM jobs')) {

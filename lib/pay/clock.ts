@@ -1,8 +1,7 @@
 /** What the buttons of a running shift do to its times. */
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { openBreakOf, partsWithin, soFar } from './intervals';
-import { makeWayFor } from './plans';
+import { openBreakOf, partsWithin } from './intervals';
 import { refuse, type Instant, type Shift, type ShiftTimes, type Verdict } from './types';
 import { describeMoment } from './wording';
 
@@ -27,19 +26,13 @@ export function timesAfter(action: ClockAction, times: ShiftTimes, at: Instant):
   return { ok: true, times: { start, end: action === 'clockOut' ? at : null, breaks: ended, zone } };
 }
 
-/** What a clock-out changed, kept for undoing or correcting it. A change to the job's finished shifts drops it. */
+/** The shift as it was before a clock-out, kept for undoing that. A change to the job's finished shifts drops it. */
 export interface ClockOut {
   at: Instant;
   running: Shift;
-  /** Those that gave way to it, as they were. */
-  plans: Shift[];
 }
 
 export const canUndo = ({ at }: ClockOut, now: Instant) => now - at <= UNDO_WITHIN;
-
-/** What is left of a clock-out's plans once its shift has been `corrected`: all of them, if it has left the job. */
-export const plansLeftBy = ({ at, running, plans }: ClockOut, corrected?: Shift) =>
-  corrected?.jobId === running.jobId ? makeWayFor(soFar(corrected, at), plans) : plans;
 
 /** True for an edit that ends a running shift or its open break, which is allowed without Premium. */
 export const stopsTheClock = (before: ShiftTimes, after: ShiftTimes) =>

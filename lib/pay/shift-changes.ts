@@ -5,7 +5,7 @@
 import { Decimal } from '@/lib/decimal';
 
 import { groupBy } from './collections';
-import { sameTimes } from './intervals';
+import { overlaps, sameTimes } from './intervals';
 import { besideTheClock, isPlanned, makeWayFor } from './plans';
 import { priceShift } from './price';
 import { changedFields, differencesBetween, hasFields, rulesOn } from './rule-history';
@@ -40,6 +40,17 @@ export function rulesFor({ start, zone }: ShiftTimes, job: Job, stored?: Shift) 
   return staysPut ? stored.rules : rulesOn(job.history, day);
 }
 
+/** The entry as a shift that was entered at `now`, and is yet to be priced. */
+export const shiftOf = (entry: ShiftEntry, job: Job, now: Instant, stored?: Shift): Shift => ({
+  ...entry,
+  rules: rulesFor(entry, job, stored),
+  isEnteredAhead: entry.end !== null && entry.end > now,
+  displaced: [],
+  pay: null,
+});
+
+const entryOf = ({ rules, isEnteredAhead, displaced, pay, ...entry }: Shift): ShiftEntry => entry;
+
 /** Adds the entry to `job`, or replaces the shift with its id. */
 export function withShift(
   shifts: readonly Shift[],
@@ -64,13 +75,9 @@ export function withShift(
   const kept = isClocked && end !== null ? makeWayFor({ start, end }, ofJob) : ofJob;
   const replaced = ofJob.filter((shift) => kept.every(({ id }) => id !== shift.id));
   const note = [...new Set([entry, ...replaced].map((shift) => shift.note))].filter(Boolean).join('\n');
-  const saved = {
-    ...entry,
-    note,
-    rules: rulesFor(entry, job, stored),
-    isEnteredAhead: end !== null && end > now,
-    pay: null,
-  };
+  const stillCovered = stored?.displaced.filter((plan) => plan.jobId === job.id && overlaps(plan, entry)) ?? [];
+  const displaced = [...stillCovered, ...ofJob.filter((shift) => !kept.includes(shift)).map(entryOf)];
+  const saved = { ...shiftOf(entry, job, now, stored), note, displaced };
   return { ok: true, shifts: [...others.filter(({ jobId }) => jobId !== job.id), ...kept, saved] };
 }
 

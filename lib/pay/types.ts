@@ -68,6 +68,8 @@ export interface ShiftEntry extends ShiftTimes {
 export interface Shift extends ShiftEntry, Work {
   /** True if its times were entered before it had ended, so that they are a plan and not a record. */
   isEnteredAhead: boolean;
+  /** The plans that have given way to it, as they were, so that correcting it can give them back. */
+  displaced: ShiftEntry[];
   /** Stored once the shift has an end. */
   pay: Pay | null;
 }

@@ -173,6 +173,68 @@ describe('with 09:00 to 17:00 entered ahead', () => {
     expect(await week()).toEqual(rows);
   });
 
+  describe('and three more days, all covered by a late clock-out', () => {
+    const ids = async () => (await stored()).slice(1).map(({ id }) => id);
+    async function correctEnd(end) {
+      const [late] = await stored();
+      expect(await app.storeShift({ ...late, end: at(end) }, late)).toEqual(OK);
+    }
+
+    beforeEach(async () => {
+      for (const day of ['12', '13', '14']) await save(day, `03-${day} 09:00`, `03-${day} 17:00`);
+      await press('clockIn', '03-11 09:00');
+      await press('clockOut', '03-14 10:00');
+    });
+
+    test('the plans come back after other shifts were added and clocked, and over several corrections', async () => {
+      await save('extra', '03-15 09:00', '03-15 10:00');
+      await press('clockIn', '03-16 09:00');
+      await press('clockOut', '03-16 10:00');
+      await restart();
+      await correctEnd('03-12 16:00');
+      expect(await ids()).toEqual(['13', '14', 'extra', expect.any(String)]);
+      await correctEnd('03-11 16:00');
+      expect((await earnings()).slice(0, 4)).toEqual(['70.00', '80.00', '80.00', '80.00']);
+    });
+
+    test('a plan that was edited or deleted since stays as it was left', async () => {
+      await save('14', '03-14 12:00', '03-14 13:00');
+      await correctEnd('03-12 16:00');
+      await app.removeShift('13');
+      await correctEnd('03-13 18:00');
+      await correctEnd('03-11 16:00');
+      expect([await ids(), await earnings()]).toEqual([
+        ['12', '14'],
+        ['70.00', '80.00', '10.00'],
+      ]);
+    });
+
+    test('a plan that was cut short keeps a note that it was given since', async () => {
+      await save('14', '03-14 10:00', '03-14 17:00', { note: 'Bring keys' });
+      await correctEnd('03-11 16:00');
+      expect((await stored()).at(-1)).toMatchObject({ start: at('03-14 09:00'), note: 'Bring keys' });
+    });
+  });
+
+  test('it comes back when the end that was typed for a running shift is corrected', async () => {
+    await press('clockIn', '03-10 21:00');
+    setNow('03-12 08:00');
+    for (const end of ['03-11 23:00', '03-10 23:00']) {
+      const [shift] = await stored();
+      await app.storeShift({ ...shift, end: at(end) }, shift);
+    }
+    expect(await earnings()).toEqual(['25.00', '80.00']);
+  });
+
+  test('undoing a clock-out gives it back at its present pay', async () => {
+    await press('clockIn', '03-10 21:00');
+    await press('clockOut', '03-11 18:00');
+    await changeRules('2025-03-11', { baseRate: '12' });
+    expect(await press('undo', '03-11 18:05')).toEqual(OK);
+    await app.removeShift((await running()).id);
+    expect(await earnings()).toEqual(['96.00']);
+  });
+
   test('it comes back when a shift that was clocked in and out by mistake is deleted', async () => {
     const before = JSON.stringify(await stored());
     await press('clockIn', '03-11 10:00');
