@@ -9,7 +9,8 @@ import { canUndo, timesAfter, type ClockAction, type ClockOut } from '@/lib/pay/
 import { deviceZone } from '@/lib/pay/device-zone';
 import { wholeSecond } from '@/lib/pay/intervals';
 import { givenBack } from '@/lib/pay/plans';
-import { refuse, type Instant, type Job, type Verdict } from '@/lib/pay/types';
+import type { Instant, Job } from '@/lib/pay/types';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { jobOfRow, type JobRow } from './jobs';
 import { deleteShift, reopenShift, saveShifts } from './shift-changes';

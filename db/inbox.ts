@@ -6,8 +6,8 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { readMessages, type BrokenClock, type ClockMessage } from '@/lib/companion/messages';
 import type { Setup } from '@/lib/companion/setup';
-import { refuse, type Verdict } from '@/lib/pay/types';
 import { isPremium } from '@/lib/premium';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { clockIn, clockOut } from './clock';
 import { addHistory } from './history';

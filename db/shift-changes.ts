@@ -7,8 +7,9 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { firstDifference } from '@/lib/pay/rule-history';
 import { effectOfHistory, repriced, shiftOf, surroundingsOf, withHistory, withShift } from '@/lib/pay/shift-changes';
-import { refuse, type Instant, type Job, type Shift, type ShiftEntry, type Verdict } from '@/lib/pay/types';
+import type { Instant, Job, Shift, ShiftEntry } from '@/lib/pay/types';
 import { anywhereOn } from '@/lib/pay/zones';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { selectJob, upsertJob } from './jobs';
 import { deleteShiftRow, selectShift, selectShiftsAround, upsertShifts } from './shifts';

@@ -9,7 +9,8 @@ import { selectShift } from '@/db/shifts';
 import { stopsTheClock, type ClockAction } from '@/lib/pay/clock';
 import { sameTimes } from '@/lib/pay/intervals';
 import { nameProblem, namesTakenFor } from '@/lib/pay/job-name';
-import { refuse, type Job, type ShiftEntry, type Verdict } from '@/lib/pay/types';
+import type { Job, ShiftEntry } from '@/lib/pay/types';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { createStore } from './create-store';
 import { hasPremium } from './premium';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useOneJob } from '@/components/controls/Tap';
 import { goBack } from '@/components/frame/Header';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import type { Verdict } from '@/lib/pay/types';
+import type { Verdict } from '@/lib/verdict';
 
 import { useRefusal } from './use-refusal';
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { readNumber, readQuantity, type FieldOptions, type Quantity, type Refusal } from '@/lib/calculator/read-number';
+import { readNumber, readQuantity, type FieldOptions, type Quantity } from '@/lib/calculator/read-number';
 import { equation } from '@/lib/equation';
 import { readField, type Valued } from '@/lib/tools/read-field';
 import type { Rule } from '@/lib/tools/rules';
+import type { Refusal } from '@/lib/verdict';
 import { deviceNumberStyle } from '@/services/locale';
 import { useSettings } from '@/store/settings';
 

@@ -1,5 +1,6 @@
 /** A field's text, which may be any sum, read and worked out as the calculator does it. */
 import { Decimal } from '@/lib/decimal/decimal';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { calculate } from './calculate';
 import { attempt, describeError, unreadable } from './errors';
@@ -39,14 +40,7 @@ export interface FieldOptions extends ReadOptions {
   angle?: AngleUnit;
 }
 
-export interface Refusal {
-  ok: false;
-  message: string;
-  /** Typing on could make the text readable. */
-  isUnfinished?: boolean;
-}
-
-export type NumberReading = { ok: true; value: Decimal } | Refusal;
+export type NumberReading = Verdict<{ value: Decimal }>;
 
 /** A sum whose value need not be a fraction. */
 export interface Quantity {
@@ -56,8 +50,6 @@ export interface Quantity {
   value: Decimal;
   isExact: boolean;
 }
-
-export const refuse = (message: string): Refusal => ({ ok: false, message });
 
 const parseField = (text: string, options: FieldOptions) =>
   attempt(() => {
@@ -72,7 +64,7 @@ const parseField = (text: string, options: FieldOptions) =>
     return parse(tokens, text.length);
   });
 
-export function readQuantity(text: string, options: FieldOptions): ({ ok: true } & Quantity) | Refusal {
+export function readQuantity(text: string, options: FieldOptions): Verdict<Quantity> {
   const parsed = parseField(text, options);
   if (!parsed.ok) {
     const isUnfinished = canFinish(text, ENDINGS, [...WORDS, options.unit?.toLowerCase() ?? ''], (longer) =>

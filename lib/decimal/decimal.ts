@@ -66,8 +66,8 @@ export class Decimal {
    * From a whole number, or from text that the app itself wrote: `12`, `-0.5`, `1.5E-9`, `1/3`.
    * Throws on anything else. Text that people type goes through `readNumber`.
    */
-  static from(value: number | string): Decimal {
-    if (typeof value === 'number') return new Decimal(integer(value), INT_1);
+  static from(value: Integer | number | string): Decimal {
+    if (typeof value !== 'string') return new Decimal(typeof value === 'number' ? integer(value) : value, INT_1);
     if (LITERAL.test(value)) {
       const { digits, exponent } = splitLiteral(value);
       return Decimal.scaled(integer(digits), exponent);

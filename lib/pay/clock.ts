@@ -1,8 +1,10 @@
 /** What the buttons of a running shift do to its times. */
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { refuse, type Verdict } from '@/lib/verdict';
+
 import { openBreakOf, partsWithin } from './intervals';
-import { refuse, type Instant, type Shift, type ShiftTimes, type Verdict } from './types';
+import type { Instant, Shift, ShiftTimes } from './types';
 import { describeMoment } from './wording';
 
 const UNDO_WITHIN = millisecondsInHour;

@@ -3,6 +3,7 @@
  * stand in their place, with the same object for a shift that is left alone.
  */
 import { Decimal } from '@/lib/decimal';
+import { refuse, type Verdict } from '@/lib/verdict';
 
 import { groupBy } from './collections';
 import { overlaps, sameTimes } from './intervals';
@@ -11,19 +12,17 @@ import { priceShift } from './price';
 import { changedFields, differencesBetween, hasFields, rulesOn } from './rule-history';
 import { overlapProblem, timeHeldBy, timesProblem } from './shift-checks';
 import { REACH } from './slices';
-import {
-  refuse,
-  type Instant,
-  type Interval,
-  type Job,
-  type OpenInterval,
-  type Pay,
-  type RuleChange,
-  type Shift,
-  type ShiftEntry,
-  type ShiftTimes,
-  type Verdict,
-  type Work,
+import type {
+  Instant,
+  Interval,
+  Job,
+  OpenInterval,
+  Pay,
+  RuleChange,
+  Shift,
+  ShiftEntry,
+  ShiftTimes,
+  Work,
 } from './types';
 import { dayAt } from './zones';
 

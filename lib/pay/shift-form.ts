@@ -2,10 +2,12 @@
 import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { refuse, type Verdict } from '@/lib/verdict';
+
 import { daysBetween, deviceDay } from './days';
 import { paidParts, secondsIn, soFar, wholeSecond } from './intervals';
 import { nextDayShowing, readShiftForm, type IntervalForm, type ShiftForm, type TimeForm } from './shift-reading';
-import { refuse, type Day, type Instant, type OpenInterval, type ShiftTimes, type Verdict, type Zone } from './types';
+import type { Day, Instant, OpenInterval, ShiftTimes, Zone } from './types';
 import { describeDay } from './wording';
 import { dayAt, instantsShowing, timeAt } from './zones';
 

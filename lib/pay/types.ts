@@ -89,12 +89,3 @@ export interface Pay {
   earnings: Decimal;
   bands: BandPay[];
 }
-
-export interface Refusal {
-  ok: false;
-  message: string;
-}
-
-export type Verdict<Result = unknown> = ({ ok: true } & Result) | Refusal;
-
-export const refuse = (message: string): Refusal => ({ ok: false, message });

@@ -1,8 +1,9 @@
 /** A duration as people type it, in hours: `1:30`, `26:15:30`, `1h 30m`, `1h30`, `90 min`, `1,5`, `1½`. */
-import { canFinish, readNumber, refuse, type NumberReading } from '@/lib/calculator/read-number';
+import { canFinish, readNumber, type NumberReading } from '@/lib/calculator/read-number';
 import { fold } from '@/lib/calculator/text/characters';
 import type { ReadOptions } from '@/lib/calculator/text/reader';
 import { Decimal } from '@/lib/decimal';
+import { refuse } from '@/lib/verdict';
 
 import { SIXTY } from './time';
 

@@ -1,6 +1,6 @@
 /** What a tool makes of one field's text: a value, an error, or nothing yet. */
-import { refuse, type Refusal } from '@/lib/calculator/read-number';
 import type { Decimal } from '@/lib/decimal';
+import { refuse, type Refusal } from '@/lib/verdict';
 
 import type { Rule } from './rules';
 

@@ -27,7 +27,7 @@ import {
 } from './form';
 import { assemble, asTerm, divide, expand, multiply, reciprocal } from './product';
 import type { Proof } from './proof';
-import { simplifyRoots, whole } from './roots';
+import { simplifyRoots } from './roots';
 import { signOfForm, valueOfAtom } from './value';
 
 const { HALF } = Decimal;
@@ -50,8 +50,8 @@ function positiveFactors({ factors }: Term, proof: Proof): Factor[] {
 function powerOfSize(term: Term, exponent: Decimal, proof: Proof): Form {
   const raise = <T extends { power: Decimal }>(part: T) => ({ ...part, power: times(part.power, exponent, proof) });
   const size = term.coefficient.abs();
-  const root = isOne(exponent.den) ? size : exactRoot(size, whole(exponent.den).toCount(), proof.algebraBudget);
-  const coefficient = root ? raised(root, whole(exponent.num).toCount(), proof) : Decimal.ONE;
+  const root = isOne(exponent.den) ? size : exactRoot(size, Decimal.from(exponent.den).toCount(), proof.algebraBudget);
+  const coefficient = root ? raised(root, Decimal.from(exponent.num).toCount(), proof) : Decimal.ONE;
   const powers = root ? term.roots : [...term.roots, ...factorise(size, proof.algebraBudget)];
   const factors = isOne(exponent.den) ? term.factors : positiveFactors(term, proof);
   return assemble(simplifyRoots(coefficient, powers.map(raise), proof), factors.map(raise), proof);
@@ -107,19 +107,19 @@ export function exp({ terms }: Form, proof: Proof): Form {
 
 /** With ln 5 as ln 10 − ln 2, the ln 10 that `log` divides by is one atom, and cancels. */
 const lnOfPrime = (n: Integer, proof: Proof) =>
-  n.equals(FIVE) ? subtract(LN_10, LN_2, proof) : lnAtom(rational(whole(n)));
+  n.equals(FIVE) ? subtract(LN_10, LN_2, proof) : lnAtom(rational(Decimal.from(n)));
 
 export function ln(x: Form, proof: Proof): Form {
   if (signOfForm(x, proof) <= 0) throw DOUBT;
   const term = onlyTerm(x);
   if (!term) return lnAtom(x);
   const numbers = [{ base: term.coefficient.abs(), power: Decimal.ONE }];
-  for (const { base, power } of term.roots) numbers.push({ base: whole(base), power });
+  for (const { base, power } of term.roots) numbers.push({ base: Decimal.from(base), power });
   const primes = numbers.flatMap(({ base, power }) =>
     factorise(base, proof.algebraBudget).map((prime) => ({ ...prime, power: times(prime.power, power, proof) })),
   );
   // As a difference of two long logarithms, ln(1 + 1E−999) would lose all its digits.
-  if (!primes.every(({ base }) => whole(base).isShort)) return lnAtom(x);
+  if (!primes.every(({ base }) => Decimal.from(base).isShort)) return lnAtom(x);
 
   const ofAtoms = positiveFactors(term, proof).map(({ atom, power }) => {
     const logarithm = atom.kind === 'exp' ? atom.of : lnAtom(atom.kind === 'group' ? atom.of : atomForm(atom));

@@ -1,13 +1,11 @@
 /** Products of roots of whole numbers, in their simplest form: √6 × √10 is 2√15. */
 import { Decimal, REDUCING_STEPS } from '@/lib/decimal/decimal';
-import { INT_1, isOne, quotient, type Integer } from '@/lib/decimal/integer';
+import { isOne, quotient } from '@/lib/decimal/integer';
 
 import { sharedFactor } from '../real/fraction';
 import { plus, raised, times } from './coefficients';
 import { collect, compareParts, type Root, type Term } from './form';
 import type { Proof } from './proof';
-
-export const whole = (n: Integer) => new Decimal(n, INT_1);
 
 /** The same product, over bases that share no factor. */
 function separate(powers: readonly Root[], proof: Proof): Root[] {
@@ -38,14 +36,15 @@ export function simplifyRoots(coefficient: Decimal, powers: readonly Root[], pro
   const left: Root[] = [];
   for (const { base, power } of separate(powers, proof)) {
     const outside = power.floor();
-    if (outside.sign !== 0) coefficient = times(coefficient, raised(whole(base), outside.toCount(), proof), proof);
+    if (outside.sign !== 0)
+      coefficient = times(coefficient, raised(Decimal.from(base), outside.toCount(), proof), proof);
     const inside = plus(power, outside.negate(), proof);
     if (inside.sign !== 0) left.push({ base, power: inside });
   }
   const roots = collect(
     left,
     (a, b) => compareParts(a.power, b.power),
-    (a, b) => ({ base: times(whole(a.base), whole(b.base), proof).num, power: a.power }),
+    (a, b) => ({ base: times(Decimal.from(a.base), Decimal.from(b.base), proof).num, power: a.power }),
   );
   return { coefficient, roots };
 }

@@ -27,7 +27,6 @@ import {
 import { fractionPower } from './power';
 import { divide, multiply, reciprocal } from './product';
 import type { Proof } from './proof';
-import { whole } from './roots';
 import { signOfForm, valueOf } from './value';
 
 const { HALF, TWO } = Decimal;
@@ -78,7 +77,7 @@ function ofRest(kind: 'sin' | 'cos', angle: Form, proof: Proof): Form {
 function sine(radians: Form, proof: Proof, ahead = 0): Form {
   const halfTurns = radians.terms.find((term) => multipliedAtom(term)?.kind === 'π')?.coefficient ?? Decimal.ZERO;
   const rightAngles = nearestInteger(times(halfTurns, TWO, proof), proof);
-  const rest = subtract(radians, scale(rightAngle(proof), whole(rightAngles), proof), proof);
+  const rest = subtract(radians, scale(rightAngle(proof), Decimal.from(rightAngles), proof), proof);
   const quadrant = (lowBits(rightAngles, 2) + ahead) % 4;
   const kind = quadrant % 2 === 0 ? 'sin' : 'cos';
   // Of x and −x, only one is ever put in an atom.
@@ -120,7 +119,7 @@ function likelyAngles(x: Form, inverse: (x: number) => number, proof: Proof): Fo
 /** `radians` less the half turns that bring it within a right angle of zero. */
 function withinRightAngle(radians: Form, proof: Proof): { rest: Form; isOpposite: boolean } {
   const halfTurns = nearestInteger(valueOf(divide(radians, PI, proof), proof), proof);
-  const rest = subtract(radians, scale(PI, whole(halfTurns), proof), proof);
+  const rest = subtract(radians, scale(PI, Decimal.from(halfTurns), proof), proof);
   if (signOfForm(cosine(rest, proof), proof) < 0) throw DOUBT;
   return { rest, isOpposite: halfTurns.isOdd() };
 }

@@ -10,7 +10,6 @@ import { add, decideSign, multiply, type Real } from '../real/real';
 import { atan, cos, sin } from '../real/trigonometry';
 import { isUnit, type Atom, type Factor, type Form, type Term } from './form';
 import type { Proof } from './proof';
-import { whole } from './roots';
 
 const ATOMS: Record<Atom['kind'], (x: Real, pass: Pass) => Real> = {
   π: (_, { bits, budget }) => pi(bits, budget),
@@ -34,7 +33,7 @@ function valueOfFactor({ atom, power: exponent }: Factor, proof: Proof): Real {
 
 function valueOfTerm({ coefficient, roots, factors }: Term, proof: Proof): Real {
   const parts = [
-    ...roots.map((root) => proof.remember(root, () => power(whole(root.base), root.power, proof))),
+    ...roots.map((root) => proof.remember(root, () => power(Decimal.from(root.base), root.power, proof))),
     ...factors.map((factor) => proof.remember(factor, () => valueOfFactor(factor, proof))),
   ];
   if (parts.length === 0 || !isUnit(coefficient)) parts.push(coefficient);

@@ -4,7 +4,6 @@ import { bitLength, isOne } from '@/lib/decimal/integer';
 
 import { lengthOf } from '../real/fraction';
 import { isSurd, isUnit, multipliedAtom, onlyTerm, type Factor, type Form, type Term } from './form';
-import { whole } from './roots';
 
 /** A form whose numbers have more bits than this, all told, is not written. */
 const MAX_WRITTEN_BITS = 6000;
@@ -41,7 +40,7 @@ function writeTerm({ coefficient, roots, factors }: Term, below: Decimal): strin
 /** Over one denominator, as a school calculator writes it. */
 function writeSum({ terms }: Form): string {
   const below = terms.reduce(
-    (common, { coefficient }) => common.multiply(whole(coefficient.multiply(common).reduced().den)),
+    (common, { coefficient }) => common.multiply(Decimal.from(coefficient.multiply(common).reduced().den)),
     Decimal.ONE,
   );
   const signed = terms.map((term) => writeTerm(term, below));

@@ -1,5 +1,5 @@
 import { Decimal } from '@/lib/decimal/decimal';
-import { INT_1, MAX_INTEGER_BITS, signOf, toDouble, twosIn, type Integer } from '@/lib/decimal/integer';
+import { MAX_INTEGER_BITS, signOf, toDouble, twosIn, type Integer } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import { ballRoot } from './ball-functions';
@@ -44,7 +44,7 @@ function nearZeroPower(base: Ball, exponent: Decimal): Ball {
 }
 
 function wholePower(base: Real, whole: Integer, pass: Pass): Real {
-  const exponent = new Decimal(whole, INT_1);
+  const exponent = Decimal.from(whole);
   if (isNearZero(base) && signOf(whole) > 0) return nearZeroPower(base, exponent);
   const sign = decideSign(base);
   if (sign === 0) return zeroPower(exponent, pass);

@@ -5,7 +5,7 @@
  * is ever zero or whole.
  */
 import { Decimal } from '@/lib/decimal/decimal';
-import { INT_1, signOf, type Integer, type Sign } from '@/lib/decimal/integer';
+import { signOf, type Integer, type Sign } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import { productCost, quotientCost } from './budget';
@@ -74,6 +74,6 @@ export function nearestInteger(x: Real, pass: Pass): Integer {
 /** The whole number that `x` is, if it is one. */
 export function decideWhole(x: Real, pass: Pass): Integer | undefined {
   const nearest = nearestInteger(x, pass);
-  const isWhole = x instanceof Decimal ? x.isWhole() : decideOrder(x, new Decimal(nearest, INT_1), pass) === 0;
+  const isWhole = x instanceof Decimal ? x.isWhole() : decideOrder(x, Decimal.from(nearest), pass) === 0;
   return isWhole ? nearest : undefined;
 }

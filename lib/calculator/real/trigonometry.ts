@@ -1,5 +1,5 @@
 import { Decimal } from '@/lib/decimal/decimal';
-import { bitLength, INT_0, INT_1, integer, lowBits, signOf } from '@/lib/decimal/integer';
+import { bitLength, INT_0, integer, lowBits, signOf } from '@/lib/decimal/integer';
 
 import { Ball } from './ball';
 import { ballAtan, ballCos, ballSin } from './ball-functions';
@@ -21,7 +21,7 @@ function reduce(angle: Real, pass: Pass): { quadrant: number; rest: Real } {
   if (pass.angle === 'deg' || isExactZero(angle)) {
     const turns = divide(angle, RIGHT_ANGLE, pass);
     const whole = nearestInteger(turns, pass);
-    const rest = subtract(turns, new Decimal(whole, INT_1), pass);
+    const rest = subtract(turns, Decimal.from(whole), pass);
     return { quadrant: lowBits(whole, 2), rest: multiply(rest, quarterTurn(pass), pass) };
   }
   // The whole turns in a large angle use up that many bits of π.

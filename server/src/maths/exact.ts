@@ -13,7 +13,6 @@ import {
   type ValueOrError,
 } from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
-import type { Integer } from '@/lib/decimal/integer';
 
 import {
   contains,
@@ -123,14 +122,12 @@ export function check(problem: Tree, answer: Tree): void {
   if (!areIdentical(problem, answer)) throw new Unsolvable('the check failed');
 }
 
-export const whole = (value: Integer) => Decimal.scaled(value, 0);
-
 export function commonDenominator(values: readonly Decimal[]): Decimal {
-  return whole(values.reduce((common, value) => bigInt.lcm(common, value.reduced().den), bigInt.one));
+  return Decimal.from(values.reduce((common, value) => bigInt.lcm(common, value.reduced().den), bigInt.one));
 }
 
 /** The greatest number that goes into each value a whole number of times. */
 export function greatestFactor(values: readonly Decimal[]): Decimal {
   const above = values.reduce((common, value) => bigInt.gcd(common, value.reduced().num), bigInt.zero);
-  return whole(above).divide(commonDenominator(values));
+  return Decimal.from(above).divide(commonDenominator(values));
 }

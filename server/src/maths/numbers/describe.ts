@@ -2,7 +2,7 @@
 import type { Tree } from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
 
-import { commonDenominator, fractionOf, isTrigonometry, requireFraction, whole } from '../exact';
+import { commonDenominator, fractionOf, isTrigonometry, requireFraction } from '../exact';
 import {
   call,
   hasSign,
@@ -54,7 +54,8 @@ function ofFractions(tree: Binary, left: Decimal, right: Decimal): Description |
   if (!operandsOf(tree).some((operand) => hasSign(operand, '÷'))) return undefined;
   if (operator === '÷') return ['Multiply by the reciprocal', join(tree.left, '×', numberTree(right.reciprocal()))];
   if (operator === '×') {
-    const product = (part: 'num' | 'den') => join(numberTree(whole(left[part])), '×', numberTree(whole(right[part])));
+    const product = (part: 'num' | 'den') =>
+      join(numberTree(Decimal.from(left[part])), '×', numberTree(Decimal.from(right[part])));
     return ['Multiply', over(product('num'), product('den'))];
   }
   const common = commonDenominator([left, right]);
@@ -74,7 +75,9 @@ function ofPower({ left, right }: Binary): Description | undefined {
   const size = exponent.abs();
   const base = sign ? call(sign, left) : left;
   const power =
-    sign || size.equals(Decimal.ONE) ? raise(base, whole(size.num).toCount()) : join(left, '^', numberTree(size));
+    sign || size.equals(Decimal.ONE)
+      ? raise(base, Decimal.from(size.num).toCount())
+      : join(left, '^', numberTree(size));
   if (exponent.sign < 0) return ['A negative power is a reciprocal', over(literal(1), power)];
   return exponent.isWhole() ? undefined : ['A fractional power is a root', power];
 }

@@ -2,7 +2,7 @@
 import type { Tree } from '@/lib/calculator';
 import { Decimal } from '@/lib/decimal';
 
-import { formOf, fractionOf, nearValue, whole } from '../exact';
+import { formOf, fractionOf, nearValue } from '../exact';
 import { readExpression } from '../question/paper';
 import { call, hasSign, negate, numberTree, over, raise, times, type Notation } from '../trees';
 import { Unsolvable } from '../working';
@@ -24,15 +24,15 @@ function higherRoot(tree: Tree, sign: '∛' | '∜'): Tree | undefined {
   const index = ROOT_INDEX[sign];
   const power = hasSign(tree, sign) ? fractionOf(raise(tree, index))?.abs() : undefined;
   if (!power) return undefined;
-  const below = whole(power.den);
+  const below = Decimal.from(power.den);
   const radicand = power.multiply(below.pow(index));
   const outside = greatestRootIn(radicand, index);
   if (!outside) return undefined;
 
   const { num, den } = outside.divide(below).reduced();
   const root = call(sign, numberTree(radicand.divide(outside.pow(index))));
-  const above = num.equals(1) ? root : times(numberTree(whole(num)), root);
-  const size = den.equals(1) ? above : over(above, numberTree(whole(den)));
+  const above = num.equals(1) ? root : times(numberTree(Decimal.from(num)), root);
+  const size = den.equals(1) ? above : over(above, numberTree(Decimal.from(den)));
   return nearValue(tree, 1).sign < 0 ? negate(size) : size;
 }
 
