@@ -104,4 +104,7 @@ test('after Premium ends, a past scan can be read and deleted, and nothing can b
   await tap(page, 'Delete scan');
   await tap(page, 'Delete');
   await expect(page.getByText('No scans yet')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(button(page, 'Restore purchases')).toBeVisible();
+  await expect(button(page, 'Past scans')).toBeHidden();
 });

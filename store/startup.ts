@@ -26,7 +26,9 @@ const launchCopy = createKeptStore(currentPreferences(), {
   restore: (stored) => stored as Preferences,
 });
 useSettings.subscribe(() => launchCopy.setState(currentPreferences()));
-useEntitlement.subscribe(() => launchCopy.setState(currentPreferences()));
+useEntitlement.subscribe(({ entitlement }, before) => {
+  if (entitlement !== before.entitlement) launchCopy.setState(currentPreferences());
+});
 
 /** Reads what the first screen needs, without waiting for SQLite. */
 export async function loadFirstScreen(): Promise<void> {

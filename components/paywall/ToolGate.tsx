@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useIsFocused, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
@@ -9,22 +9,20 @@ import { useEntitlement, useIsLocked } from '@/store/premium';
 
 import { Paywall } from './Paywall';
 
-/** Undefined until storage has answered. It is asked again with the entitlement, as after a retry or a lapse. */
-function useHasKeptData({ kept }: Tool, isLocked: boolean): boolean | undefined {
-  const [hasData, setHasData] = useState(kept ? undefined : false);
-  const entitlement = useEntitlement((state) => state.entitlement);
-  useEffect(() => {
-    if (kept) hasRows(kept.table).then(setHasData, () => setHasData(false));
-  }, [kept, entitlement, isLocked]);
-  return hasData;
-}
-
 /** One of a tool's screens, or the Paywall in its place, as the catalogue says. */
 export function ToolGate({ tool, screen, children }: { tool: Tool; screen: string; children: ReactNode }) {
   const isLocked = useIsLocked(tool);
-  const hasData = useHasKeptData(tool, isLocked);
   const [isRestoring, setRestoring] = useState(false);
-  const reader = screen === 'index' && tool.kept?.reader;
+  const { kept } = tool;
+  const reader = screen === 'index' && kept?.reader;
+
+  // Undefined until storage has answered. It is asked again after a retry or a lapse, and on coming back from the reader.
+  const [hasData, setHasData] = useState(kept ? undefined : false);
+  const entitlement = useEntitlement((state) => state.entitlement);
+  const offersReader = useIsFocused() && reader;
+  useEffect(() => {
+    if (kept) hasRows(kept.table).then(setHasData, () => setHasData(false));
+  }, [kept, entitlement, isLocked, offersReader]);
 
   if (!isRestoring && (!isLocked || (hasData && !reader))) return children;
   if (hasData === undefined) return <Frame title={tool.name} />;
