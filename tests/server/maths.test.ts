@@ -230,6 +230,12 @@ describe('instructions', () => {
     Expand and simplify (x + 1)(x + 2)(x − 3) → x³ − 7x − 6
     Factorise fully (x + 1)² − 4 → (x − 1)(x + 3)
     Factor out the GCF: 2x² − 8 → 2(x² − 4)
+    Factor the common factor out of each expression. 12 + 8b² → 4(3 + 2b²)
+    Resolve into factors x² − 25 → (x − 5)(x + 5)
+    Write as a product x² − 4 → (x − 2)(x + 2)
+    Simplify. Your answer should contain only positive exponents. 2m² ÷ m³ → 2/m
+    Simplify as much as possible 3a + 2a − a → 4a
+    Calculate mentally 25 × 4 → 100
     Simplify 6x − 3 → 6x − 3
     Solve for x −2x + 3 = 7 → x = −2
     Solve for x: 12 + 4 × 9 → 48
@@ -239,6 +245,7 @@ describe('instructions', () => {
     ...[
       'Find the reciprocal of 2/3',
       'Estimate 19 × 21',
+      'Write as a product 4 + 4 + 4',
       'Differentiate x² + 3x',
       'Round 2.46 + 1.32',
       'Round up 2.41 to 1 dp',

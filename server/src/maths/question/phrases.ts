@@ -101,8 +101,9 @@ const TASKS: [string, Meaning][] = [
     { task: 'expand' },
   ],
   [`factori[sz]e|factor|${AS} factor(?:ed|i[sz]ed) form`, { task: 'factorise' }],
+  [`(?:(?:re)?write|express|resolve) ${AS} (?:product(?: of factors)?|factors)`, { task: 'factorise' }],
   [
-    '(?:factor(?: out)?|take out) the (?:(?:greatest |highest )?common factor|[gh]cf)(?: from| of)?',
+    '(?:factor(?: out)?|take out) the (?:(?:greatest |highest )?common factor|[gh]cf)(?: from|(?: out)? of)?',
     { task: 'common factor' },
   ],
   ['square (?:the|each) binomial', { task: 'expand', needs: /\)(?:²|\^2)/ }],
@@ -212,7 +213,7 @@ const NOUNS: [string, Meaning][] = [
 
 /** Words that ask for nothing, however they are put together. */
 const FILLERS = [
-  'please|and|then|the|this|these|each(?: of)?|following|below|given|indicated|fully|completely|algebraically|it',
+  'please|and|then|the|this|these|each(?: of)?|following|below|given|indicated|fully|completely|algebraically|mentally|it',
   '(?:in|for) the following exercises',
   '(?:linear |quadratic |algebraic |(?:complex )?rational |radical |square root |polynomial |numerical |absolute value )?(?:equation|expression)s?',
   'quadratics?',
@@ -220,14 +221,14 @@ const FILLERS = [
   `${THE} (?:number|surd|radical|operation|calculation|exercise|problem|question)s?|pair of (?:integers|conjugates)`,
   'with (?:exponents|(?:fraction|decimal) coefficients|(?:(?:variables|constants|unknowns|and) )+on both sides)',
   'for the given values?|in one variable',
-  '(?:with|using)(?: only)? positive (?:exponents|indices|powers)(?: only)?',
+  '(?:with|using|should contain)(?: only)? positive (?:exponents|indices|powers)(?: only)?',
   'missing (?:number|value)s?|blanks?',
   '(?:(?:giv|leav|writ|express)(?:e|ing)? )?(?:your |the |each |all )?(?:answer|result|solution)s?|giv(?:e|ing)',
   '(?:you must )?show(?:ing)?(?: all)?(?: of)?(?: your| clear algebraic)? (?:work(?:ings?)?(?: out)?|steps|each step)',
   'step by step',
   `(?:without(?: using)?|do not use|${BY}) (?:a |your )?calculator(?: to)?`,
   `${BY} (?:order of operations|b[io]dmas|pemdas|(?:any|either) method|method of your choice)`,
-  '(?:if|where|when|as) (?:necessary|possible|needed|appropriate|indicated)|as far as possible',
+  '(?:if|where|when|as) (?:necessary|possible|needed|appropriate|indicated)|as (?:far|much|fully) as possible',
   raw`(?:total )?\d{1,2} (?:marks?|points?|pts?)$`,
 ];
 
