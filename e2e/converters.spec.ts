@@ -16,6 +16,9 @@ test('units: exact definitions, a swap, and ≈ on what is rounded', async ({ pa
   await expect(figure(page)).toHaveText('≈0.227273');
   await expect(page.getByText('1,200 ft ≈ 0.2272727273 mi')).toBeVisible();
   await inspect(page, 'units');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await field(page, 'Value').blur();
+  await expect(figure(page)).toBeInViewport({ ratio: 1 });
 });
 
 test('units: −40 °C is −40 °F, and below absolute zero is refused', async ({ page }) => {

@@ -14,7 +14,7 @@ interface Props<Value> {
   disabled?: boolean;
 }
 
-/** One choice of a few. The pills wrap, so that none is hidden. */
+/** One choice of a few. The pills fill their rows, and wrap so that none is hidden. */
 export function Pills<Value extends string | number>({ label, options, value, onChange, disabled }: Props<Value>) {
   const [styles] = useLook(paint);
   return (
@@ -44,12 +44,13 @@ const paint = (palette: Palette) =>
   StyleSheet.create({
     strip: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
     pill: {
+      flexGrow: 1,
       minHeight: TOUCH_TARGET,
       minWidth: TOUCH_TARGET,
       maxWidth: '100%',
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: SPACE.l,
+      paddingHorizontal: 10,
       borderRadius: CORNER.round,
       borderWidth: 1,
       borderColor: palette.hairline,
