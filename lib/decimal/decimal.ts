@@ -34,7 +34,8 @@ export function splitLiteral(text: string): { digits: string; exponent: number }
   const exponent = mark < 0 ? 0 : Number(text.slice(mark + 1));
   const point = mantissa.indexOf('.');
   if (point < 0) return { digits: mantissa, exponent };
-  return { digits: mantissa.replace('.', ''), exponent: exponent + point + 1 - mantissa.length };
+  const decimals = mantissa.slice(point + 1);
+  return { digits: mantissa.slice(0, point) + decimals, exponent: exponent - decimals.length };
 }
 
 /**

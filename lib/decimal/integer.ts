@@ -17,9 +17,16 @@ export const MAX_INTEGER_BITS = 64_000;
 
 type Wrapped = Integer & { value: bigint };
 
-/** `value` is a safe integer or a string of ASCII digits with an optional minus. Hermes reads a long one faster in halves. */
+/** A double holds every whole number of this many digits exactly. */
+const SAFE_DIGITS = 15;
+
+/**
+ * `value` is a safe integer or a string of ASCII digits with an optional minus. Hermes reads a short one faster as a
+ * double, and a long one in halves.
+ */
 export function integer(value: number | string): Integer {
-  if (typeof value === 'number' || value.length < 300) return bigInt(BigInt(value));
+  if (typeof value === 'number' || value.length <= SAFE_DIGITS) return bigInt(BigInt(+value));
+  if (value.length < 300) return bigInt(BigInt(value));
   const half = value.length >> 1;
   const [high, low] = [integer(value.slice(0, -half)).multiply(powerOfTen(half)), integer(value.slice(-half))];
   return value.startsWith('-') ? high.subtract(low) : high.add(low);
@@ -162,10 +169,11 @@ export function roundedQuotient(a: Integer, b: Integer): { units: Integer; round
   return { units: bigInt(units), rounding: rest === 0n ? 0 : -1 };
 }
 
+const leftOver = (a: bigint, b: bigint) => (isPlain(a, b) ? a % b : a - divided(a, b) * b);
+
 /** What `quotient` leaves, with the sign of a. */
-export function remainder(a: Integer, b: Integer): Integer {
-  return isPlain((a as Wrapped).value, (b as Wrapped).value) ? a.mod(b) : a.subtract(quotient(a, b).multiply(b));
-}
+export const remainder = (a: Integer, b: Integer): Integer =>
+  bigInt(leftOver((a as Wrapped).value, (b as Wrapped).value));
 
 /** An estimate of log₂|n|, good to about 15 digits. */
 export function log2(n: Integer): number {
@@ -207,16 +215,18 @@ export function commonFactor(
   a: Integer,
   b: Integer,
   maxSteps: number,
-  beforeStep?: (a: Integer, b: Integer) => void,
+  beforeStep?: (dividendBits: number, divisorBits: number) => void,
 ): Integer {
-  for (let step = 0; signOf(b) !== 0; step++) {
-    if (step === maxSteps || isOne(b)) return INT_1;
-    beforeStep?.(a, b);
-    const rest = remainder(a, b).abs();
-    a = b;
-    b = rest;
+  let dividend = size((a as Wrapped).value);
+  let divisor = size((b as Wrapped).value);
+  for (let step = 0, length; divisor !== 0n; step++) {
+    if (step === maxSteps || divisor === 1n) return INT_1;
+    beforeStep?.(length ?? lengthOf(dividend), (length = lengthOf(divisor)));
+    const rest = leftOver(dividend, divisor);
+    dividend = divisor;
+    divisor = rest;
   }
-  return a.abs();
+  return bigInt(dividend);
 }
 
 /** The largest r with r^degree ≤ n, for n ≥ 0. */

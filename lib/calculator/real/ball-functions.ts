@@ -19,7 +19,7 @@ export const SMALL_MAGNITUDE = -20;
 export function ballExp(x: Ball, { bits, budget }: Pass): Ball {
   if (x.magnitude > 16 || x.errorMagnitude > -2) throw DOUBT;
   // e^x = 2^k × e^rest with |rest| ≤ 0.35. Within 0.25 of there, the slope is under 2.
-  const scale = bits + 16;
+  const scale = bits + 2;
   const k = Math.round(x.estimate() / Math.LN2);
   const { mid, radius } = x.rescale(-scale);
   const log = k === 0 ? ONE : ln2(scale, budget);

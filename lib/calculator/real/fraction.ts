@@ -16,10 +16,9 @@ export function payForDivision(x: Decimal, budget: Budget): void {
 
 /** A common factor, which is the greatest if Euclid's algorithm finds it within `maxSteps`. */
 export function sharedFactor(a: Integer, b: Integer, maxSteps: number, budget: Budget): Integer {
-  return commonFactor(a, b, maxSteps, (dividend, divisor) => {
-    const length = bitLength(divisor);
-    budget.spend(quotientCost(Math.max(0, bitLength(dividend) - length) + 64, length));
-  });
+  return commonFactor(a, b, maxSteps, (dividendBits, divisorBits) =>
+    budget.spend(quotientCost(Math.max(0, dividendBits - divisorBits) + 64, divisorBits)),
+  );
 }
 
 export function lowestTerms(x: Decimal, budget: Budget): Decimal {

@@ -32,7 +32,7 @@ function oddTerms(x: Integer, scale: number, alternating: boolean, sum: (square:
 /** e^x, for |x| < 1. */
 export function expSeries(x: Integer, scale: number, budget: Budget): Integer {
   // e^x = (e^(x/2))², and each squaring doubles the relative error.
-  const halvings = Math.max(0, Math.floor(Math.sqrt(scale) * 0.7) - 4 - (scale - bitLength(x)));
+  const halvings = Math.max(0, Math.floor(Math.sqrt(scale) * 0.7) - 1 - (scale - bitLength(x)));
   const guard = GUARD_BITS + halvings;
   const bits = scale + guard;
   budget.spend((halvings + 2) * productCost(bits));
