@@ -236,6 +236,19 @@ describe('instructions', () => {
     Simplify. Your answer should contain only positive exponents. 2m² ÷ m³ → 2/m
     Simplify as much as possible 3a + 2a − a → 4a
     Calculate mentally 25 × 4 → 100
+    What value of x makes the equation true? 2x + 3 = 11 → x = 4
+    Find the value of y that satisfies 2y + 3 = 11 → y = 4
+    Find all values of x for which x² = 9 → x = 3 or x = −3
+    Find the solution set: x² = 9 → x = 3 or x = −3
+    Make t the subject of 3t + 2 = 8 → t = 2
+    Example 2: Solve the two-step equation 2x + 3 = 9 → x = 3
+    (b) Hence, or otherwise, solve x² − x − 6 = 0 → x = 3 or x = −2
+    Put in simplest form: 18/24 → 3/4
+    Simplify by removing parentheses: 3(x − 2) − (x + 1) → 2x − 7
+    Use the distributive property to rewrite 3(x + 4) → 3x + 12
+    Factor the sum of cubes: x³ + 27 → (x + 3)(x² − 3x + 9)
+    Simplify. Assume that no denominator is zero. (x² − 1)/(x − 1) → x + 1
+    Substitute x = 4 into 3x + 2 → 14
     Simplify 6x − 3 → 6x − 3
     Solve for x −2x + 3 = 7 → x = −2
     Solve for x: 12 + 4 × 9 → 48
@@ -246,6 +259,11 @@ describe('instructions', () => {
       'Find the reciprocal of 2/3',
       'Estimate 19 × 21',
       'Write as a product 4 + 4 + 4',
+      'Solve x² = 9. Assume all variables are positive.',
+      'Find the difference of squares: x² − 49',
+      'Example 2 − 3 + 4',
+      'Make y the subject of 3x + 2 = 8',
+      'Substitute x = 4 into 3x + 2 = 8',
       'Differentiate x² + 3x',
       'Round 2.46 + 1.32',
       'Round up 2.41 to 1 dp',

@@ -55,15 +55,20 @@ const TASKS: [string, Meaning][] = [
   ['(?:to )?solve', { task: 'solve' }],
   [
     anyOf(
-      `(?:${FIND})(?: all)?(?: the)?(?: real)? (?:solutions?|roots|unknown)(?: of| to| for| in)?`,
-      'for the (?:unknown|variable)|if|given that',
+      `(?:${FIND})(?: all)?(?: the)?(?: real)? (?:solution set|solutions?|roots|unknown)(?: of| to| for| in)?`,
+      '(?:that |which )?(?:satisf(?:y|ies|ying)|makes? (?:the|this|each) (?:equation|statement) true)',
+      '(?:for|isolate) the (?:unknown|variable)|if|given that',
     ),
     { task: 'solve', needs: /=/ },
   ],
   [raw`for ([a-z])(?:${THEN_WORDS}|(?= [-−]?[\da-z(]))`, (letter) => ({ task: 'solve', letter })],
   [
-    raw`(?:${FIND})(?: the values? of)? ([a-z])(?:${THEN_WORDS}|(?= [\da-z]))(?: (?:if|when|in|given(?: that)?|such that|for which|where))?`,
+    raw`(?:${FIND})(?: (?:all )?(?:the )?(?:real )?values? of)? ([a-z])(?:${THEN_WORDS}|(?= [\da-z]))(?: (?:if|when|in|given(?: that)?|such that|for which|where))?`,
     (letter) => ({ task: 'solve', letter }),
+  ],
+  [
+    anyOf('(?:what|which) values? of ([a-z])', `isolate ([a-z])${THEN_WORDS}`, 'make ([a-z]) the subject(?: of)?'),
+    (...letters) => ({ task: 'solve', letter: letters.find(Boolean), needs: /=/ }),
   ],
   [
     anyOf(
@@ -93,7 +98,7 @@ const TASKS: [string, Meaning][] = [
   ],
   [
     anyOf(
-      '(?:to )?(?:expand|multiply out|(?:remove|clear)(?= the| brackets| parentheses))(?: the)?(?: double| single)? (?:brackets?|parentheses)',
+      '(?:to |by )?(?:expand|multiply out|remove|clear|(?:expand|remov|clear)ing)(?: the)?(?: double| single)? (?:brackets?|parentheses)',
       '(?:to )?expand|multiply out|distribute',
       `${BY} (?:distributive (?:property|law)|foil(?: method)?|(?:binomial squares|product of conjugates) pattern)`,
       'foil',
@@ -108,7 +113,7 @@ const TASKS: [string, Meaning][] = [
   ],
   ['square (?:the|each) binomial', { task: 'expand', needs: /\)(?:²|\^2)/ }],
   ['round(?:ed|ing)?(?: off)?|approximate', { task: 'round' }],
-  ['(?:re)?write(?: down)?|express|convert|change', { task: 'convert' }],
+  ['(?:to )?(?:re)?write(?: down)?|express|convert|change|put', { task: 'convert' }],
 ];
 
 const FORMS: [string, Meaning][] = [
@@ -183,7 +188,8 @@ const METHODS: [string, Meaning][] = [
   ],
   [
     anyOf(
-      `${BY} (?:grouping|trial and error|['‘]?ac['’]? method|(?:(?:(?:sums?|differences?|and|or) )+of (?:two )?(?:squares|cubes)|perfect square trinomials?)(?: pattern)?)`,
+      `${BY} (?:grouping|trial and error|['‘]?ac['’]? method|splitting the middle term)`,
+      `(?:${BY}|factor(?:i[sz]e)?(?: ${THE})+) (?:(?:(?:sums?|differences?|and|or) )+of (?:two )?(?:squares|cubes)|perfect square trinomials?)(?: pattern)?`,
       raw`of the form a?x² ?\+ ?bx ?\+ ?c`,
     ),
     { task: 'factorise' },
@@ -192,11 +198,17 @@ const METHODS: [string, Meaning][] = [
     `${BY} (?:(?:laws|rules|properties) (?:of|for) (?:indices|exponents)|index laws|(?:product|quotient|power)(?: to a power)? (?:property|rule)(?: (?:of|for) exponents)?)`,
     { task: 'simplify', needs: /[a-z]/i },
   ],
+  // In an equation, what is assumed could rule a root out.
+  [
+    'assum(?:e|ing)(?: that)? (?:(?:all |the )?(?:variables|denominators) are (?:positive|non-?zero)|no denominator (?:is|equals) zero)',
+    { needs: /^[^=]*$/ },
+  ],
   ['check|verify', { showsCheck: true }],
   [
     raw`(?:when|if|for|at|where|given(?: that)?) ([a-z]) ?= ?(${VALUE})${THEN_WORDS}`,
     (letter, given) => ({ letter, given }),
   ],
+  [raw`substitute ([a-z]) ?= ?(${VALUE}) in(?:to)?`, (letter, given) => ({ letter, given })],
 ];
 
 /** These name what is there. Beside anything else, as in “find the decimal: 3/4”, they may be asking for something. */
@@ -213,12 +225,12 @@ const NOUNS: [string, Meaning][] = [
 
 /** Words that ask for nothing, however they are put together. */
 const FILLERS = [
-  'please|and|then|the|this|these|each(?: of)?|following|below|given|indicated|fully|completely|algebraically|mentally|it',
+  'please|and|then|hence(?:,? or otherwise)?|the|this|these|each(?: of)?|following|below|given|indicated|fully|completely|algebraically|mentally|it',
   '(?:in|for) the following exercises',
-  '(?:linear |quadratic |algebraic |(?:complex )?rational |radical |square root |polynomial |numerical |absolute value )?(?:equation|expression)s?',
+  '(?:(?:one|two|multi)[ -]?step |conditional |linear |quadratic |algebraic |(?:complex )?rational |radical |square root |polynomial |numerical |absolute value )?(?:equation|expression)s?',
   'quadratics?',
   '(?:poly|tri|bi|mo)nomials?(?: by the (?:bi|mo)nomial)?',
-  `${THE} (?:number|surd|radical|operation|calculation|exercise|problem|question)s?|pair of (?:integers|conjugates)`,
+  `${THE} (?:number|integer|surd|radical|operation|calculation|exercise|problem|question)s?|pair of (?:integers|conjugates)`,
   'with (?:exponents|(?:fraction|decimal) coefficients|(?:(?:variables|constants|unknowns|and) )+on both sides)',
   'for the given values?|in one variable',
   '(?:with|using|should contain)(?: only)? positive (?:exponents|indices|powers)(?: only)?',

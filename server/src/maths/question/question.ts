@@ -27,7 +27,8 @@ const ROOM_FOR_ANSWER = new RegExp(
   String.raw`(?:(?<==.*[^-−+×÷*/=, ])[,;.]? ([a-z])(?<=\1.*=.*) ?=|(?<!=.*)=)(?: ?\p{Sc}? ?${BLANK}°?)?$| (?:_{2,}|\.{5,}|…{2,})$`,
   'iu',
 );
-const QUESTION_NUMBER = /^(?:q(?:uestion)? ?\d+[.:)]? |\d{1,3}[a-h]?[.)] )?(?:\(?[a-h]\) |[a-h]\. )?/i;
+const QUESTION_NUMBER =
+  /^(?:q(?:uestion)? ?\d+[.:)]? |(?:example|problem) \d+[.:] |\d{1,3}[a-h]?[.)] )?(?:\(?[a-h]\) |[a-h]\. )?/i;
 const SENTENCE_END = /(?<=[^-−+×÷*/=. ]) ?[.?]$/;
 const MATHS_WORDS = /^(?:(?:a|arc)?(?:sin|cos|tan)|ln|log|abs|sqrt|cbrt|pi|of|[a-z])$/i;
 
